@@ -1,0 +1,21 @@
+/** Every stated limit. Text lengths count code points. */
+export const limits = {
+  titleMin: 3,
+  title: 200,
+  name: 200,
+  note: 2_000,
+  comment: 2_000,
+  taskDescription: 10_000,
+  passwordMin: 10,
+  password: 256,
+  search: 200,
+  recipients: 200,
+  files: 20,
+  fileBytes: 26_214_400,
+  fileName: 255,
+  page: 50,
+  pageMax: 200,
+  syncActions: 500,
+  syncBytes: 4 * 1024 * 1024,
+  idempotencyKey: 200,
+} as const;
