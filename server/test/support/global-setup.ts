@@ -1,0 +1,1 @@
+export { shareTestCluster as default } from './cluster';
