@@ -47,23 +47,25 @@ export async function startPrivateCluster({
   }
 
   const postmaster = new Postmaster(join(dataDir, 'postgres'), configuration);
-  const stopping = new AbortController();
-  let watching: Promise<void> | undefined;
-  const stop = async () => {
-    stopping.abort();
-    await watching;
+  const release = async () => {
     await postmaster.stop();
     await unlock();
     await short.remove();
   };
-
   try {
     await postmaster.start();
   } catch (error) {
-    await stop();
+    await release();
     throw error;
   }
-  watching = keepRunning(postmaster, log, stopping.signal);
+
+  const stopping = new AbortController();
+  const watching = keepRunning(postmaster, log, stopping.signal);
+  const stop = async () => {
+    stopping.abort();
+    await watching;
+    await release();
+  };
   return { url, stop };
 }
 

@@ -1,0 +1,4 @@
+import { buildServer, buildWebApp } from './lib/builds';
+
+await buildServer();
+await buildWebApp();
