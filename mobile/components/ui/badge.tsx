@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, size, space, type Tone } from '@/constants/theme';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }]}>
+      {icon && <Icon name={icon} size={size.iconSmall} color={tone} />}
+      <Text variant="caption" weight="semibold" color={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const MOST_COUNTED = 99;
+
+/** A number on a tab. `inverse` is for an orange ground. */
+export function Count({ value, inverse }: { value: number; inverse?: boolean }): ReactElement | null {
+  const styles = useStyles();
+  if (value === 0) return null;
+  return (
+    <View aria-hidden style={[styles.count, inverse && styles.inverse]}>
+      <Text variant="tab" weight="bold" color={inverse ? 'primary' : 'onPrimary'}>
+        {value > MOST_COUNTED ? `${MOST_COUNTED}+` : value}
+      </Text>
+    </View>
+  );
+}
+
+/** An icon on a soft disc, which leads a row or an empty state. */
+export function IconDisc({
+  icon,
+  tone = 'accent',
+  large,
+}: {
+  icon: IconName;
+  tone?: Tone;
+  large?: boolean;
+}): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const side = large ? size.emblem : size.avatar;
+  return (
+    <View style={[styles.disc, { width: side, height: side, backgroundColor: colors[`${tone}Soft`] }]}>
+      <Icon name={icon} color={tone} size={large ? size.iconHero : size.icon} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+  count: {
+    minWidth: size.iconSmall,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+  inverse: { backgroundColor: colors.onPrimary },
+  disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,65 @@
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { radius, shadow, size, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+export function Card({ style, ...props }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <View {...props} style={[styles.card, styles.padded, style]} />;
+}
+
+/** A card of rows, with a hairline between each two. */
+export function RowGroup({ children, style, ...props }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View {...props} style={[styles.card, styles.clipped, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={isValidElement(row) ? row.key : index}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+interface SectionProps {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="sm">
+      <Row justify="space-between">
+        <Text variant="heading" heading={2} style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderRadius: radius.card,
+    borderWidth: size.line,
+    borderColor: colors.border,
+    boxShadow: shadow.card,
+  },
+  padded: { padding: space.lg, gap: space.md },
+  clipped: { overflow: 'hidden' },
+  divider: { height: size.line, backgroundColor: colors.border },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { size, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { themedStyles } from '@/hooks/use-theme';
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+export interface ScreenProps extends Partial<ScreenHeaderProps> {
+  /** False when the content is a list that scrolls itself; it then gets no padding. */
+  scroll?: boolean;
+  width?: 'narrow' | 'content' | 'page';
+  /** Buttons that stay in view below the content, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?(): Promise<unknown>;
+  scrollRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  scroll = true,
+  width = 'content',
+  footer,
+  onRefresh,
+  scrollRef,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const column = [styles.column, { maxWidth: size[width] }];
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView style={styles.fill}>
+        {title !== undefined && (
+          <View style={column}>
+            <ScreenHeader title={title} {...header} />
+          </View>
+        )}
+        {scroll ? (
+          // Focusable, so that a keyboard can scroll a page that has no control in it.
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {footer && (
+          <View style={styles.footer}>
+            <View style={[column, styles.buttons, wide && styles.buttonsWide]}>{footer}</View>
+          </View>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  content: {
+    flexGrow: 1,
+    gap: space.xl,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xxl,
+  },
+  footer: { borderTopWidth: size.line, borderColor: colors.border },
+  buttons: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  buttonsWide: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+}));

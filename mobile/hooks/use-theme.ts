@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { palettes, type Colors, type Scheme } from '@/constants/theme';
+
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useTheme(): { scheme: Scheme; colors: Colors } {
+  const scheme = useContext(SchemeContext);
+  return { scheme, colors: palettes[scheme] };
+}
+
+/** Makes one style sheet per theme, once, and returns the hook that picks the current one. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(describe(palettes.light)),
+    dark: StyleSheet.create(describe(palettes.dark)),
+  };
+  return function useStyles() {
+    return sheets[useContext(SchemeContext)];
+  };
+}
