@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { MembersOnly } from '@/components/navigation/gates';
+import { MainNavigation } from '@/components/navigation/main-navigation';
+import { useLayout } from '@/hooks/use-layout';
+
+export const unstable_settings = { anchor: '(inbox)' };
+
+export default function TabsLayout(): ReactElement {
+  const { wide } = useLayout();
+  return (
+    <MembersOnly>
+      <Tabs
+        backBehavior="history"
+        tabBar={(props) => <MainNavigation {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      />
+    </MembersOnly>
+  );
+}

@@ -1,0 +1,36 @@
+import '@/lib/i18n';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { AppTheme } from '@/components/navigation/app-theme';
+import { GestureRoot } from '@/components/navigation/gesture-root';
+import { SyncHost } from '@/components/sync/sync-host';
+import { Overlays } from '@/components/ui';
+import { useFontsSettled } from '@/lib/fonts/inter';
+import { queryClient } from '@/lib/query-client';
+import { useSession } from '@/stores/session-store';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement {
+  const fontsSettled = useFontsSettled();
+  const ready = useSession((session) => session.status !== 'starting') && fontsSettled;
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
+  return (
+    <GestureRoot>
+      <AppTheme>
+        <QueryClientProvider client={queryClient}>
+          <SyncHost />
+          {ready && <Stack screenOptions={{ headerShown: false }} />}
+          <Overlays />
+        </QueryClientProvider>
+      </AppTheme>
+    </GestureRoot>
+  );
+}

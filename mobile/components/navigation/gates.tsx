@@ -1,0 +1,25 @@
+import { Redirect, useUnstableGlobalHref, type Href } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useSession } from '@/stores/session-store';
+import { useWaitingLink } from '@/stores/waiting-link-store';
+
+/** Sends everybody to where their session belongs. */
+export function GoHome(): ReactElement {
+  const me = useSession((session) => (session.status === 'signedIn' ? session.me : null));
+  const [waiting] = useState(() => useWaitingLink.getState().href);
+  if (!me) return <Redirect href="/sign-in" />;
+  return <Redirect href={me.orgId ? (waiting ?? '/inbox') : '/create-organization'} />;
+}
+
+export function GuestsOnly({ children }: { children: ReactNode }): ReactNode {
+  return useSession((session) => session.status === 'signedIn') ? <GoHome /> : children;
+}
+
+export function MembersOnly({ children }: { children: ReactNode }): ReactNode {
+  const member = useSession(({ status, me }) => status === 'signedIn' && !!me?.orgId);
+  const href = useUnstableGlobalHref() as Href;
+  // Only a link that arrives signed out waits: the page left at sign-out is not the next person's.
+  const [waiting] = useState(member ? null : href);
+  useEffect(() => useWaitingLink.setState({ href: waiting }), [waiting]);
+  return member ? children : <GoHome />;
+}

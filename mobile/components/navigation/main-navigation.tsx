@@ -1,0 +1,116 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useSegments } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Count, Icon, Text, Touchable } from '@/components/ui';
+import { radius, size, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+import { useNotifications } from '@/hooks/use-notifications';
+import { themedStyles } from '@/hooks/use-theme';
+import { useMe } from '@/stores/session-store';
+import { destinationsFor, isTabRoot, type Destination } from './destinations';
+import { Logo } from './logo';
+
+interface EntryProps {
+  destination: Destination;
+  selected: boolean;
+  unread: number;
+  wide: boolean;
+  onPress(): void;
+}
+
+function Entry({ destination, selected, unread, wide, onPress }: EntryProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`navigation.${destination.name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={unread ? t('navigation.unread', { label, count: unread }) : label}
+      pressedColor="primaryPressed"
+      onPress={onPress}
+      style={[styles.entry, wide ? styles.railEntry : styles.barEntry]}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Icon name={destination.icon} size={size.iconLarge} color={selected ? 'primary' : 'onPrimary'} />
+        <View style={styles.count}>
+          <Count value={unread} inverse={!selected} />
+        </View>
+      </View>
+      <Text variant="tab" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The orange bar of a phone, which details and forms hide, or the rail of a tablet. */
+export function MainNavigation({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { wide } = useLayout();
+  const me = useMe();
+  const { unread } = useNotifications();
+  const atRoot = isTabRoot(useSegments());
+  if (!wide && !atRoot) return null;
+
+  const destinations = destinationsFor(me, wide);
+  const current = state.routes[state.index]?.name;
+  // Screens without an entry of their own are reached from Settings.
+  const selected = destinations.some(({ route }) => route === current) ? current : 'settings';
+  const open = ({ route }: Destination): void => {
+    impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+    const target = state.routes.find(({ name }) => name === route)?.key;
+    // A stack hears this event, and returns to its list when its own entry is pressed again.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (route !== current) navigation.navigate(route);
+  };
+  const entries = (
+    <View role="tablist" style={wide ? styles.railEntries : styles.barEntries}>
+      {destinations.map((destination) => (
+        <Entry
+          key={destination.name}
+          destination={destination}
+          wide={wide}
+          selected={destination.route === selected}
+          unread={destination.name === 'notifications' ? unread : 0}
+          onPress={() => open(destination)}
+        />
+      ))}
+    </View>
+  );
+
+  const clearance = {
+    paddingTop: wide ? insets.top : 0,
+    paddingLeft: insets.left,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <View role="navigation" aria-label={t('navigation.label')} style={[styles.ground, clearance]}>
+      {wide ? (
+        <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.rail}>
+          <Logo size={size.control} />
+          {entries}
+        </ScrollView>
+      ) : (
+        entries
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ground: { backgroundColor: colors.primary },
+  rail: { width: size.rail, alignItems: 'center', gap: space.lg, paddingVertical: space.md },
+  railEntries: { alignSelf: 'stretch', gap: space.xs, paddingHorizontal: space.xs },
+  barEntries: { flexDirection: 'row' },
+  entry: { alignItems: 'center', gap: space.xxs, paddingVertical: space.sm, borderRadius: radius.card },
+  railEntry: { gap: space.xs },
+  barEntry: { flex: 1, paddingBottom: space.xs },
+  pill: { width: size.row, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.pill },
+  selected: { backgroundColor: colors.onPrimary },
+  count: { position: 'absolute', top: 0, left: '58%' },
+}));

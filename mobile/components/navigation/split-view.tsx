@@ -1,0 +1,47 @@
+import { router, Stack, useSegments, type Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ScreenProps } from '@/components/ui';
+import { size } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+import { themedStyles } from '@/hooks/use-theme';
+import { isTabRoot } from './destinations';
+
+const LIST_SHARE = 0.34;
+
+/** A stack of screens, with their list always beside them on a tablet. Turning the tablet keeps the stack. */
+export function SplitView({ list }: { list: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { wide, width } = useLayout();
+  return (
+    <View style={styles.panes}>
+      {wide && <View style={[styles.list, { width: width * LIST_SHARE }]}>{list}</View>}
+      <View style={styles.detail}>
+        <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+      </View>
+    </View>
+  );
+}
+
+/** Opens a row of the list: in place of the open one on a tablet, on top of the list on a phone. */
+export function useOpenDetail(): (href: Href) => void {
+  const { wide } = useLayout();
+  const replaces = !isTabRoot(useSegments()) && wide;
+  return (href) => (replaces ? router.replace(href) : router.push(href));
+}
+
+/** A detail needs the way back to its list only where that list is out of view. */
+export function usePaneHeader(list: Href): Pick<ScreenProps, 'back' | 'compact'> {
+  return useLayout().wide ? { compact: true } : { back: list };
+}
+
+const useStyles = themedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: {
+    minWidth: size.listPaneMin,
+    maxWidth: size.listPaneMax,
+    borderRightWidth: size.line,
+    borderColor: colors.border,
+  },
+  detail: { flex: 1 },
+}));

@@ -1,0 +1,11 @@
+import { QueryClient } from '@tanstack/react-query';
+import { useSession } from '@/stores/session-store';
+
+/** For what only the server holds. The API's answers decide what "offline" means, not the browser. */
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+});
+
+useSession.subscribe((session, before) => {
+  if (session.me?.id !== before.me?.id || session.status === 'signedOut') queryClient.clear();
+});
