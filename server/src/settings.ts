@@ -53,6 +53,10 @@ const variables = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgresql://')
+    .refine(
+      (url) => URL.canParse(url),
+      'must be a URL, with any special characters in its password percent-encoded',
+    )
     .optional(),
   PUBLIC_URL: httpUrl
     .refine(

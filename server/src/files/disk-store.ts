@@ -45,10 +45,14 @@ export function createDiskStore(root: string, incomingDir: string): FileStore {
     async *keys() {
       for (const shelf of await readdir(root, { withFileTypes: true })) {
         if (!shelf.isDirectory() || shelf.name.length !== 2) continue;
-        for (const key of (await readdir(join(root, shelf.name))).filter(isFileKey)) {
-          const stats = await stat(pathOf(key)).catch(() => undefined);
-          if (stats) yield { key, storedAt: stats.mtime };
-        }
+        const keys = (await readdir(join(root, shelf.name))).filter(isFileKey);
+        const found = keys.map((key) =>
+          stat(pathOf(key)).then(
+            ({ mtime }) => [{ key, storedAt: mtime }],
+            () => [],
+          ),
+        );
+        yield* (await Promise.all(found)).flat();
       }
     },
 

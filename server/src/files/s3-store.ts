@@ -16,6 +16,8 @@ import { type FileStore, isFileKey, MissingFileError } from './file-store';
 
 export async function createS3Store(settings: S3Settings, incomingDir: string): Promise<FileStore> {
   const { bucket: Bucket, prefix, endpoint, region, accessKeyId, secretAccessKey } = settings;
+  // The SDK is bundled, so its notice about the needs of later releases is nothing an operator can act on.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3Client({
     endpoint,
     region,
