@@ -1,11 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
-import { useSession } from '@/stores/session-store';
+import { device } from '@/lib/sync/device';
 
 /** For what only the server holds. The API's answers decide what "offline" means, not the browser. */
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
 });
 
-useSession.subscribe((session, before) => {
+device.stores.session.subscribe((session, before) => {
   if (session.me?.id !== before.me?.id || session.status === 'signedOut') queryClient.clear();
 });

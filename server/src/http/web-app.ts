@@ -53,6 +53,7 @@ export async function webApp(app: FastifyInstance, { webDir }: Pick<Settings, 'w
         .header('x-content-type-options', 'nosniff')
         .header('referrer-policy', 'no-referrer')
         .header('vary', 'accept-encoding')
+        .header('service-worker-allowed', '/')
         .header('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache')
         .sendFile(file);
     });

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { useInFront } from '@/hooks/use-in-front';
+import { i18n } from '@/lib/i18n';
+import { isWaiting, type QueuedAction } from '@/lib/sync/actions';
+import { keepWorkingUnattended } from '@/lib/sync/background';
+import { device } from '@/lib/sync/device';
+import { onNetworkChange } from '@/lib/sync/network-hints';
+import { toast } from '@/stores/toast-store';
+import { reasonText } from './reason-text';
+
+function tellOfRefusals(actions: QueuedAction[], before: QueuedAction[]): void {
+  const waited = new Set(before.filter(isWaiting).map(({ key }) => key));
+  const [first, ...others] = actions.flatMap(({ key, notSent }) =>
+    notSent && waited.has(key) ? notSent : [],
+  );
+  if (!first) return;
+  const reason = reasonText(first);
+  toast.error(others.length > 0 ? i18n.t('sync:refusal.others', { reason, count: others.length }) : reason);
+}
+
+/** Starts the data layer, and ties it to the app's comings and goings. */
+export function SyncHost(): null {
+  const inFront = useInFront();
+  useEffect(() => {
+    device.setInFront(inFront);
+    const stopListening = onNetworkChange(() => device.setInFront(inFront));
+    return () => {
+      stopListening();
+      device.setInFront(false);
+    };
+  }, [inFront]);
+
+  useEffect(() => {
+    void device.start().then(keepWorkingUnattended);
+    return device.stores.queue.subscribe(({ actions }, before) => tellOfRefusals(actions, before.actions));
+  }, []);
+  return null;
+}

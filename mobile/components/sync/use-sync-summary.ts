@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/constants/theme';
+import { useWaitingCount } from '@/hooks/use-queue';
+import { formatDateTime } from '@/lib/format/dates';
+import { useSync } from '@/stores/sync-store';
+
+interface SyncSummary {
+  title: string;
+  message: string;
+  tone: Tone;
+  icon: IconName;
+  /** Nothing here needs the user's attention. */
+  calm: boolean;
+  /** How far a first sync is, from 0 to 1. */
+  progress?: number;
+}
+
+/** The state of sync in words, for the banner and the Sync screen. */
+export function useSyncSummary(): SyncSummary {
+  const { t } = useTranslation('sync');
+  const { online, failing, lastSyncAt, firstSync } = useSync((status) => status);
+  const count = useWaitingCount();
+  const last = lastSyncAt
+    ? t('state.lastSync', { time: formatDateTime(lastSyncAt) })
+    : t('state.neverSynced');
+  const message = count > 0 ? `${last} · ${t('state.waiting', { count })}` : last;
+  if (!online) return { title: t('state.offline'), message, tone: 'warning', icon: 'cloud-off', calm: false };
+  if (failing)
+    return { title: t('state.failing'), message, tone: 'warning', icon: 'sync-problem', calm: false };
+  if (firstSync && firstSync.total > 0)
+    return {
+      title: t('state.firstSync'),
+      message: t('state.progress', firstSync),
+      tone: 'info',
+      icon: 'cloud-download',
+      calm: false,
+      progress: firstSync.done / firstSync.total,
+    };
+  if (count > 0) return { title: t('state.sending'), message, tone: 'info', icon: 'sync', calm: true };
+  if (!lastSyncAt) return { title: t('state.firstSync'), message, tone: 'info', icon: 'sync', calm: true };
+  return { title: t('state.upToDate'), message, tone: 'success', icon: 'cloud-done', calm: true };
+}

@@ -1,0 +1,39 @@
+import {
+  coversEverything,
+  listDocuments,
+  workingSet,
+  type DocumentRow,
+  type InboxFilters,
+} from '@docflow/domain';
+import { useMemo } from 'react';
+import { queuedReads } from '@/lib/sync/actions';
+import { documentsIn } from '@/lib/sync/cache';
+import { withRead } from '@/lib/sync/reading';
+import { useCache } from '@/stores/cache-store';
+import { useQueue } from '@/stores/queue-store';
+import { useServerPart, type InboxList } from './use-inbox-list';
+import { useToday } from './use-today';
+
+export type { InboxList };
+
+/** The device's rows at once, in the server's order, with the server's own merged in when there are any. */
+export function useDocumentList(tab: 'documents' | 'sent', filters: InboxFilters): InboxList<DocumentRow> {
+  const { state, priority, overdue, q } = filters;
+  const today = useToday();
+  const reads = useQueue(queuedReads);
+  const entries = useCache((cache) => cache.entries);
+  const local = useMemo(() => documentsIn(entries), [entries]);
+  const sentIsCut = useMemo(() => local.filter((row) => row.sentAt).length >= workingSet.sent, [local]);
+  const searching = coversEverything(filters);
+  const sentLacks = !sentIsCut ? 'nothing' : priority || overdue ? 'any' : 'older';
+  const { extra, describe } = useServerPart<DocumentRow>(
+    tab,
+    filters,
+    searching ? 'any' : tab === 'sent' ? sentLacks : 'nothing',
+  );
+  const rows = useMemo(() => {
+    const all = [...local, ...extra].map((row) => withRead(row, reads));
+    return listDocuments(all, tab, { state, priority, overdue, q }, today);
+  }, [local, extra, reads, tab, state, priority, overdue, q, today]);
+  return describe(rows);
+}

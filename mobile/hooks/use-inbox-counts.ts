@@ -1,0 +1,24 @@
+import { listTasks } from '@docflow/domain';
+import { useMemo } from 'react';
+import { queuedReads } from '@/lib/sync/actions';
+import { documentsIn, tasksIn } from '@/lib/sync/cache';
+import { withRead } from '@/lib/sync/reading';
+import { useCache } from '@/stores/cache-store';
+import { useQueue } from '@/stores/queue-store';
+import { useMe } from '@/stores/session-store';
+import { useToday } from './use-today';
+
+export function useInboxCounts(): { unreadDocuments: number; openTasks: number } {
+  const { id: userId } = useMe();
+  const today = useToday();
+  const reads = useQueue(queuedReads);
+  const entries = useCache((cache) => cache.entries);
+  return useMemo(
+    () => ({
+      unreadDocuments: documentsIn(entries).filter((row) => row.waiting && withRead(row, reads).unread)
+        .length,
+      openTasks: listTasks(tasksIn(entries), userId, {}, today).length,
+    }),
+    [entries, reads, userId, today],
+  );
+}

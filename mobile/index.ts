@@ -1,0 +1,3 @@
+// A background launch draws no screen, and so loads nothing under `app/`.
+import '@/lib/sync/background';
+import 'expo-router/entry';

@@ -1,0 +1,3 @@
+import { device } from '../sync/device';
+
+export const { api } = device;

@@ -1,0 +1,3 @@
+import { onlyTab } from './only-tab';
+
+export const tabs = onlyTab();

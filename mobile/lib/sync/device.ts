@@ -1,0 +1,16 @@
+import { defaultServerUrl } from '../api/default-server';
+import { newKey } from '../api/new-key';
+import { keyValue } from '../storage/key-value';
+import { tabs } from '../storage/tabs';
+import { vault } from '../storage/vault';
+import { Device } from './create-device';
+import { systemClock } from './timing';
+
+export const device = new Device({
+  storage: keyValue,
+  vault,
+  tabs,
+  clock: systemClock,
+  newKey,
+  defaultServerUrl,
+});
