@@ -3,10 +3,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { InsecureNotice } from '@/components/account/insecure-notice';
 import { AppTheme } from '@/components/navigation/app-theme';
 import { GestureRoot } from '@/components/navigation/gesture-root';
 import { SyncHost } from '@/components/sync/sync-host';
 import { Overlays } from '@/components/ui';
+import { isSecurePage } from '@/lib/account/secure-page';
 import { useFontsSettled } from '@/lib/fonts/inter';
 import { queryClient } from '@/lib/query-client';
 import { useSession } from '@/stores/session-store';
@@ -26,7 +28,7 @@ export default function RootLayout(): ReactElement {
     <GestureRoot>
       <AppTheme>
         <QueryClientProvider client={queryClient}>
-          <SyncHost />
+          {isSecurePage ? <SyncHost /> : <InsecureNotice />}
           {ready && <Stack screenOptions={{ headerShown: false }} />}
           <Overlays />
         </QueryClientProvider>

@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui';
-
-export default function SettingsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.settings')} />;
-}
+export { SettingsScreen as default } from '@/components/settings/settings-screen';

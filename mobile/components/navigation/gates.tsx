@@ -11,10 +11,6 @@ export function GoHome(): ReactElement {
   return <Redirect href={me.orgId ? (waiting ?? '/inbox') : '/create-organization'} />;
 }
 
-export function GuestsOnly({ children }: { children: ReactNode }): ReactNode {
-  return useSession((session) => session.status === 'signedIn') ? <GoHome /> : children;
-}
-
 export function MembersOnly({ children }: { children: ReactNode }): ReactNode {
   const member = useSession(({ status, me }) => status === 'signedIn' && !!me?.orgId);
   const href = useUnstableGlobalHref() as Href;

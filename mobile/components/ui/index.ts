@@ -1,3 +1,4 @@
+export { Avatar } from './avatar';
 export { Badge, Count, IconDisc } from './badge';
 export { Banner } from './banner';
 export { Button, type ButtonVariant } from './button';
@@ -22,3 +23,4 @@ export { TabRow } from './tab-row';
 export { Text, textStyle } from './text';
 export { SearchField, TextField } from './text-field';
 export { Touchable } from './touchable';
+export { FormSheet } from './form-sheet';

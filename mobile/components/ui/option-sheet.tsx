@@ -18,7 +18,7 @@ interface OptionSheetProps<Value extends string> {
   title: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   onClose(): void;
 }
 

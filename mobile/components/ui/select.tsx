@@ -7,7 +7,7 @@ import { PickerBox } from './picker-box';
 export interface SelectProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   placeholder?: string;
 }
 

@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 interface TabRowProps<Value extends string> {
   tabs: readonly { value: Value; label: string; count?: number }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function TabRow<Value extends string>({ tabs, value, onChange }: TabRowProps<Value>): ReactElement {
