@@ -1,0 +1,56 @@
+import type { Comment } from '@docflow/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Row, Text } from '@/components/ui';
+import { formatDateTime } from '@/lib/format/dates';
+import { Avatar } from './avatar';
+
+interface EntryProps {
+  author: string;
+  text: string;
+  /** Beside the name: its time, or its pending mark. */
+  mark: ReactNode;
+  footnote?: string;
+}
+
+export function CommentEntry({ author, text, mark, footnote }: EntryProps): ReactElement {
+  return (
+    <Row role="listitem" align="flex-start" gap="md">
+      <Avatar name={author} />
+      <Column fill gap="xxs">
+        <Row wrap style={styles.byline}>
+          <Text variant="label" style={styles.author}>
+            {author}
+          </Text>
+          {mark}
+        </Row>
+        <Text selectable>{text}</Text>
+        {!!footnote && (
+          <Text variant="caption" color="textMuted">
+            {footnote}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+export function ConfirmedComment({ comment }: { comment: Comment }): ReactElement {
+  const { t } = useTranslation('documents');
+  const time = (
+    <Text variant="caption" color="textMuted">
+      {formatDateTime(comment.at)}
+    </Text>
+  );
+  return (
+    <CommentEntry
+      author={comment.authorName}
+      text={comment.text}
+      mark={time}
+      footnote={comment.actedAt && t('comments.writtenAt', { time: formatDateTime(comment.actedAt) })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ byline: { rowGap: 0 }, author: { flexShrink: 1 } });

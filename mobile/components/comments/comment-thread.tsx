@@ -1,0 +1,58 @@
+import type { Comment } from '@docflow/domain';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingMark } from '@/components/sync/pending-mark';
+import { Column, Section, Text } from '@/components/ui';
+import type { QueuedAction, Subject } from '@/lib/sync/actions';
+import { useMe } from '@/stores/session-store';
+import { CommentComposer, type Composer } from './comment-composer';
+import { CommentEntry, ConfirmedComment } from './comment-entry';
+import { EarlierComments } from './earlier-comments';
+
+interface CommentThreadProps {
+  subject: Subject;
+  bundle: { comments: Comment[]; olderComments?: true };
+  /** The subject's queued actions, of any kind. */
+  pending: QueuedAction[];
+  canComment: boolean;
+  title?: string;
+  composerRef?: Ref<Composer>;
+}
+
+export function CommentThread({
+  subject,
+  bundle: { comments, olderComments },
+  pending,
+  canComment,
+  title,
+  composerRef,
+}: CommentThreadProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const me = useMe();
+  const queued = pending.filter(({ kind }) => kind === 'comment');
+  const isEmpty = comments.length + queued.length === 0;
+  return (
+    <Section title={title ?? t('comments.title')}>
+      <Column key={subject.id} gap="lg">
+        {olderComments && <EarlierComments subject={subject} latest={comments} />}
+        {isEmpty && !canComment && <Text color="textMuted">{t('comments.none')}</Text>}
+        {!isEmpty && (
+          <Column role="list" gap="lg">
+            {comments.map((comment) => (
+              <ConfirmedComment key={comment.id} comment={comment} />
+            ))}
+            {queued.map((action) => (
+              <CommentEntry
+                key={action.key}
+                author={me.displayName}
+                text={action.text ?? ''}
+                mark={<PendingMark action={action} />}
+              />
+            ))}
+          </Column>
+        )}
+        {canComment && <CommentComposer ref={composerRef} subject={subject} />}
+      </Column>
+    </Section>
+  );
+}
