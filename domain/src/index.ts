@@ -32,3 +32,7 @@ export * from './people/organizations';
 export * from './people/rights';
 export * from './sync/protocol';
 export * from './tasks/shapes';
+export * from './timeline/entries';
+export * from './timeline/milestones';
+export * from './timeline/stays';
+export * from './tasks/rules';

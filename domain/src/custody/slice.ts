@@ -57,3 +57,9 @@ export function sliceFor(record: DocumentRecord, orgId: string): Slice | null {
     in: standing.filter((step) => step.toId === orgId),
   };
 }
+
+/** The partners that this organization has sent the document to, or had it from. */
+export const exchangePartners = ({ steps, custody }: Slice): string[] =>
+  steps
+    .filter((step) => isHandOff(step) && !isRecalled(step))
+    .map((step) => (step.fromOrgId === custody.orgId ? step.toId : step.fromOrgId));

@@ -1,0 +1,80 @@
+import { constants } from 'node:zlib';
+import { notFound } from '@docflow/domain';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { refusalFor, Throttled } from './failures';
+import type { Services } from './services';
+
+/** Marks an answer as the API's own, so that a device can tell it from a captive portal's or a proxy's. */
+const API_MARK = 'x-docflow';
+
+function refuse(reply: FastifyReply, error: unknown): FastifyReply {
+  const refusal = refusalFor(error, reply.log);
+  if (refusal instanceof Throttled) reply.header('retry-after', refusal.retryAfterSeconds);
+  return reply
+    .header(API_MARK, '1')
+    .code(refusal.status)
+    .type('application/json')
+    .send(JSON.stringify(refusal.body));
+}
+
+/** Fastify with everything that is the same for every call. */
+export async function createHttpServer({ settings, log }: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    https: settings.tls ?? null,
+    trustProxy: settings.trustProxy,
+    requestTimeout: 30 * 60_000,
+    return503OnClosing: true,
+    frameworkErrors: (_error, _request, reply) => refuse(reply as FastifyReply, notFound()),
+  }) as unknown as FastifyInstance;
+
+  // Tokens travel in a header and never in a cookie, so another origin gains nothing by calling.
+  await app.register(cors, {
+    origin: '*',
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: [API_MARK, 'retry-after', 'content-disposition'],
+    maxAge: 7_200,
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"], sandbox: [] },
+    },
+    strictTransportSecurity: settings.publicUrl.startsWith('https:') && { includeSubDomains: false },
+  });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+  });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Office Document Workflow', version: '1' },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+    transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
+  });
+
+  // A call with nothing to say may send no body, whatever type its client declares by default.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
+    body.length === 0 ? done(null, undefined) : parseJson(request, String(body), done),
+  );
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(API_MARK, '1');
+    done();
+  });
+  app.setErrorHandler((error, _request, reply) => refuse(reply, error));
+  app.setNotFoundHandler((_request, reply) => refuse(reply, notFound()));
+  return app;
+}

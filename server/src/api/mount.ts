@@ -1,0 +1,98 @@
+import { errorSchema, idempotencyKeyField, parseInput } from '@docflow/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { loadAccount, unauthorized, type Account } from '../accounts/account';
+import { callOf, contextOf } from './call';
+import { JsonText, type Command, type Endpoint, type QueryCall } from './endpoint';
+import { isKnownKey, runCommand } from './run-command';
+import type { Services } from './services';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    account: Account | null;
+  }
+}
+
+const keyHeader = z.object({ 'idempotency-key': idempotencyKeyField.optional() });
+
+function schemaOf(endpoint: Endpoint): FastifySchema {
+  const { method, path, summary, input, reply, status = 200 } = endpoint;
+  const multipart = endpoint.kind === 'command' && endpoint.receive !== undefined;
+  return {
+    summary,
+    tags: [path.split('/')[1] ?? ''],
+    ...(endpoint.access === 'public' && { security: [] }),
+    ...(path.includes(':id') && { params: z.object({ id: z.string() }) }),
+    ...(endpoint.kind === 'command' && { headers: keyHeader }),
+    ...(input && (method === 'GET' ? { querystring: input } : { body: input })),
+    ...(multipart && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
+    response: { [status]: reply ?? z.undefined(), default: errorSchema },
+  };
+}
+
+async function authenticate(services: Services, request: FastifyRequest): Promise<Account> {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const sessionId = token && (await services.accessTokens.verify(token, services.clock()));
+  if (!sessionId) throw unauthorized();
+  return (await loadAccount(services.db, sessionId)).account;
+}
+
+async function runDirectly(endpoint: Command, call: QueryCall<Account>): Promise<unknown> {
+  const { services, actor, request } = call;
+  const key = parseInput(keyHeader, { 'idempotency-key': request.headers['idempotency-key'] })[
+    'idempotency-key'
+  ];
+  const received = await endpoint.receive?.(call, await isKnownKey(call.db, actor.id, key));
+  const id = call.id || undefined;
+  return runCommand(services, endpoint, {
+    sessionId: actor.sessionId,
+    userId: actor.id,
+    id,
+    key,
+    raw: call.raw,
+    ...received,
+  });
+}
+
+async function answer(
+  services: Services,
+  endpoint: Endpoint,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<unknown> {
+  const { id } = request.params as { id?: string };
+  const raw = endpoint.method === 'GET' ? request.query : request.body;
+  const call = {
+    ...callOf(endpoint, contextOf(services, services.db, request.account), { id, raw }),
+    request,
+    reply,
+  };
+  const result = await (endpoint.kind === 'query'
+    ? endpoint.run(call)
+    : runDirectly(endpoint, call as QueryCall<Account>));
+  if (reply.sent) return reply;
+  reply.code(endpoint.status ?? 200);
+  if (result instanceof JsonText) return reply.type('application/json; charset=utf-8').send(result.text);
+  return reply.send(endpoint.status === 204 ? undefined : result);
+}
+
+export function mountEndpoints(app: FastifyInstance, services: Services, endpoints: Endpoint[]): void {
+  app.decorateRequest('account', null);
+  // Use cases parse their own input, since 404, 403 and 409 come before 422; replies are typed at compile time.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => JSON.stringify);
+
+  for (const endpoint of endpoints) {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: schemaOf(endpoint),
+      ...(endpoint.bodyLimit && { bodyLimit: endpoint.bodyLimit }),
+      async onRequest(request, reply) {
+        reply.header('cache-control', 'no-store');
+        if (endpoint.access !== 'public') request.account = await authenticate(services, request);
+      },
+      handler: (request, reply) => answer(services, endpoint, request, reply),
+    });
+  }
+}

@@ -1,0 +1,25 @@
+import type { DocumentBundle } from '@docflow/domain';
+import type { Context } from '../api/endpoint';
+import { loadThreads } from '../comments/threads';
+import { loadSlices, viewOf } from './load';
+
+export interface Bundled {
+  bundle: DocumentBundle;
+  /** It belongs on the user's devices: it is waiting, they sent or opened it, or their task links it. */
+  kept: boolean;
+}
+
+/** The readable ones among the documents, whole and in the order given. */
+export async function loadBundles(context: Context, ids: string[]): Promise<Bundled[]> {
+  if (ids.length === 0) return [];
+  const [slices, threadOf] = await Promise.all([loadSlices(context, ids), loadThreads(context, ids)]);
+  return slices.flatMap((loaded) => {
+    const viewed = viewOf(context, loaded);
+    if (!viewed) return [];
+    const { document } = viewed;
+    const thread = document.access === 'task' ? { comments: [] } : threadOf(document.id);
+    const linked = loaded.record.custodies.some((custody) => custody.taskReaders.includes(context.actor.id));
+    const kept = document.waiting || document.sentAt !== null || loaded.readRevision !== null || linked;
+    return [{ bundle: { document, steps: viewed.steps(), ...thread }, kept }];
+  });
+}

@@ -1,0 +1,22 @@
+import { documentRowSchema, inboxQuery, pageOf, taskRowSchema } from '@docflow/domain';
+import { z } from 'zod';
+import { query } from '../api/endpoint';
+import { keyAfter } from '../api/paging';
+import { listOwnTasks } from '../tasks/list-tasks';
+import { listSent, listWaiting } from './list-documents';
+import { documentPage } from './rows';
+
+export const listInbox = query({
+  method: 'GET',
+  path: '/inbox',
+  summary: 'List a tab of the Inbox',
+  input: inboxQuery,
+  reply: pageOf(z.union([documentRowSchema, taskRowSchema])),
+  async run(call) {
+    const input = call.input();
+    if (input.tab === 'tasks') return listOwnTasks(call, input);
+    const listing = { ...input, after: keyAfter(input.cursor, /^\d[\w-]+$/) ?? '', limit: input.limit + 1 };
+    const rows = await (input.tab === 'sent' ? listSent : listWaiting)(call, listing);
+    return documentPage(rows, input.limit, call.today);
+  },
+});
