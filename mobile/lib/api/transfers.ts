@@ -9,7 +9,7 @@ import { fileForm, type UploadPart } from './file-form';
 
 export type { UploadPart };
 
-interface TransferOptions {
+export interface TransferOptions {
   onProgress?: ((fraction: number) => void) | undefined;
   signal?: AbortSignal | undefined;
 }

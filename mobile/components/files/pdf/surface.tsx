@@ -1,0 +1,17 @@
+import { readAsStringAsync } from 'expo-file-system/legacy';
+import type { ReactElement } from 'react';
+import { addressOf } from './parts';
+import type { PagesProps } from './types';
+import WebViewPages from './web-view-pages';
+
+export function PdfSurface({ uri, ...pages }: PagesProps & { uri: string }): ReactElement {
+  const readPiece = async (part: string, position: number, length: number): Promise<string> =>
+    readAsStringAsync(await addressOf(part, uri), { encoding: 'base64', position, length });
+  return (
+    <WebViewPages
+      {...pages}
+      readPiece={readPiece}
+      dom={{ scrollEnabled: false, containerStyle: { flex: 1 } }}
+    />
+  );
+}
