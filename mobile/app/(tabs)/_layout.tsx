@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { MembersOnly } from '@/components/navigation/gates';
 import { MainNavigation } from '@/components/navigation/main-navigation';
+import { PushHost } from '@/components/notifications/push-host';
 import { useLayout } from '@/hooks/use-layout';
 
 export const unstable_settings = { anchor: '(inbox)' };
@@ -15,6 +16,7 @@ export default function TabsLayout(): ReactElement {
         tabBar={(props) => <MainNavigation {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       />
+      <PushHost />
     </MembersOnly>
   );
 }

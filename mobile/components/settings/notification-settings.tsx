@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeviceAlertsRow } from '@/components/notifications/device-alerts-row';
 import { RowGroup, SwitchRow } from '@/components/ui';
 import { useAttempt } from '@/hooks/use-attempt';
 import { api } from '@/lib/api/client';
@@ -17,6 +18,7 @@ export function NotificationSettings(): ReactElement {
         checked={saving ? saving === 'on' : pushEnabled}
         onChange={(on) => attempt(on ? 'on' : 'off', () => api.patch('/me', { pushEnabled: on }))}
       />
+      <DeviceAlertsRow />
     </RowGroup>
   );
 }

@@ -73,7 +73,7 @@ export const account = {
     passwordChanged: 'Password changed',
     notifications: 'Notifications',
     push: 'Device notifications',
-    pushNote: 'Alerts inside the app always work.',
+    pushNote: 'On all your devices. The Alerts list works either way.',
     device: 'This device',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
@@ -83,9 +83,13 @@ export const account = {
   },
   signOut: {
     title: 'Sign out',
-    waiting_one: '{{count}} action has not been sent',
-    waiting_other: '{{count}} actions have not been sent',
-    waitingNote: 'What is waiting stays on this device, and is sent only when you sign in here again.',
+    warning: 'Some of your work has not been sent',
+    actions_one:
+      '{{count}} action is waiting. It stays on this device, and is sent when you sign in here again.',
+    actions_other:
+      '{{count}} actions are waiting. They stay on this device, and are sent when you sign in here again.',
+    files_one: '{{count}} file has not been uploaded, and will be deleted from the app.',
+    files_other: '{{count}} files have not been uploaded, and will be deleted from the app.',
     anyway: 'Sign out anyway',
   },
 } as const;
