@@ -38,6 +38,15 @@ export type QueryCall<Actor = Member, Input = unknown> = Call<Actor, Input> & {
 
 export type CommandCall<Actor = Member, Input = unknown> = Call<Actor, Input> & Write;
 
+export interface Received {
+  /** Becomes the call's `raw`. */
+  raw: unknown;
+  /** Tells it from another upload under the same key. */
+  identity: unknown;
+  /** Told the id of the record in the answer, or none after a refusal. Not called when the outcome is unknown. */
+  settle(recordId?: string): Promise<void>;
+}
+
 interface Declaration<Access extends keyof Actors, Input extends z.ZodType, Reply> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
@@ -82,11 +91,8 @@ interface CommandDeclaration<
   lock?: Lock;
   /** Whether a device may send it, with this body, through its queue. */
   queueable?: (body: unknown) => boolean;
-  /**
-   * For a multipart body: reads it before the transaction. What it returns becomes the call's `raw`, and
-   * `identity` tells it from another upload under the same key. On a repeat, `run` is not called.
-   */
-  receive?(call: QueryCall<Actors[Access]>, isRepeat: boolean): Promise<{ raw: unknown; identity: unknown }>;
+  /** For a multipart body: reads it before the transaction. On a repeat, `run` is not called. */
+  receive?(call: QueryCall<Actors[Access]>, isRepeat: boolean): Promise<Received>;
   /** A reply's `id` is kept with the idempotency key. */
   run(call: CommandCall<Actors[Access], z.output<Input>>): Promise<NoInfer<Reply>>;
   /** The record as the caller may see it now, for the answer to a repeat. */

@@ -1,4 +1,5 @@
 import { accountEndpoints } from '../accounts';
+import { attachmentEndpoints } from '../attachments';
 import { commentEndpoints } from '../comments';
 import { getDashboard } from '../dashboard/get-dashboard';
 import { documentEndpoints } from '../documents';
@@ -16,6 +17,7 @@ const calls: Endpoint[] = [
   describeApi,
   ...accountEndpoints,
   ...documentEndpoints,
+  ...attachmentEndpoints,
   ...commentEndpoints,
   ...notificationEndpoints,
   ...taskEndpoints,

@@ -1,4 +1,5 @@
-import { errorSchema, idempotencyKeyField, parseInput } from '@docflow/domain';
+import { errorSchema, idempotencyKeyField, parseInput, Refusal } from '@docflow/domain';
+import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { loadAccount, unauthorized, type Account } from '../accounts/account';
@@ -15,9 +16,11 @@ declare module 'fastify' {
 
 const keyHeader = z.object({ 'idempotency-key': idempotencyKeyField.optional() });
 
+const isUpload = (endpoint: Endpoint): boolean =>
+  endpoint.kind === 'command' && endpoint.receive !== undefined;
+
 function schemaOf(endpoint: Endpoint): FastifySchema {
   const { method, path, summary, input, reply, status = 200 } = endpoint;
-  const multipart = endpoint.kind === 'command' && endpoint.receive !== undefined;
   return {
     summary,
     tags: [path.split('/')[1] ?? ''],
@@ -25,7 +28,7 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
     ...(path.includes(':id') && { params: z.object({ id: z.string() }) }),
     ...(endpoint.kind === 'command' && { headers: keyHeader }),
     ...(input && (method === 'GET' ? { querystring: input } : { body: input })),
-    ...(multipart && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
+    ...(isUpload(endpoint) && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
     response: { [status]: reply ?? z.undefined(), default: errorSchema },
   };
 }
@@ -44,14 +47,15 @@ async function runDirectly(endpoint: Command, call: QueryCall<Account>): Promise
   ];
   const received = await endpoint.receive?.(call, await isKnownKey(call.db, actor.id, key));
   const id = call.id || undefined;
-  return runCommand(services, endpoint, {
-    sessionId: actor.sessionId,
-    userId: actor.id,
-    id,
-    key,
-    raw: call.raw,
-    ...received,
-  });
+  const asked = { sessionId: actor.sessionId, userId: actor.id, id, key, raw: call.raw, ...received };
+  try {
+    const record = await runCommand(services, endpoint, asked);
+    await received?.settle((record as { id: string }).id);
+    return record;
+  } catch (error) {
+    if (error instanceof Refusal) await received?.settle();
+    throw error;
+  }
 }
 
 async function answer(
@@ -82,8 +86,8 @@ export function mountEndpoints(app: FastifyInstance, services: Services, endpoin
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => JSON.stringify);
 
-  for (const endpoint of endpoints) {
-    app.route({
+  const mount = (scope: FastifyInstance, endpoint: Endpoint): void => {
+    scope.route({
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
@@ -94,5 +98,11 @@ export function mountEndpoints(app: FastifyInstance, services: Services, endpoin
       },
       handler: (request, reply) => answer(services, endpoint, request, reply),
     });
-  }
+  };
+  for (const endpoint of endpoints) if (!isUpload(endpoint)) mount(app, endpoint);
+  // In a scope of their own, so that no other call accepts a multipart body or pays for the plugin's hooks.
+  void app.register(async (scope) => {
+    await scope.register(multipart);
+    for (const endpoint of endpoints.filter(isUpload)) mount(scope, endpoint);
+  });
 }
