@@ -1,4 +1,5 @@
-import { readFile, rm } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { rm, stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import {
   DeleteObjectCommand,
@@ -44,8 +45,11 @@ export async function createS3Store(settings: S3Settings, incomingDir: string): 
     incomingDir,
 
     async put(key, localPath) {
-      // Unlike a stream, a buffer is signed with its hash and can be sent again. A file is 25 MB at most.
-      await client.send(new PutObjectCommand({ ...object(key), Body: await readFile(localPath) }));
+      const { size } = await stat(localPath);
+      const Body = createReadStream(localPath);
+      await client
+        .send(new PutObjectCommand({ ...object(key), Body, ContentLength: size }))
+        .finally(() => Body.destroy());
       await rm(localPath);
     },
 
