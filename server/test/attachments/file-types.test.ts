@@ -66,7 +66,7 @@ const accepted: [string, string, Uint8Array, FileExtension][] = [
   ['a doc whose directory comes after 20 MB', 'a.doc', compound(['Data', 'WordDocument'], 10_000_000), 'doc'],
   ['an xls', 'a.xls', compound(['Workbook']), 'xls'],
   ['a ppt', 'a.ppt', compound(['Current User', 'PowerPoint Document']), 'ppt'],
-  ['a password-protected xlsx', 'a.xlsx', compound(['EncryptionInfo', 'EncryptedPackage']), 'xlsx'],
+  ['a password-protected xlsx named .xls', 'a.xls', compound(['EncryptionInfo', 'EncryptedPackage']), 'xlsx'],
 ];
 
 test.each(accepted)('%s is accepted, and stored unchanged', async (_case, name, content, kind) => {

@@ -32,7 +32,7 @@ export const download = (reader: Client, { id }: { id: string }) =>
 
 /** How many files the server has on its disk, whole or not. */
 export async function filesOnDisk({ files }: TestServer) {
-  let count = (await readdir(files.incomingDir)).length;
-  for await (const _file of files.keys()) count++;
-  return count;
+  const names = await readdir(files.incomingDir);
+  for await (const { key } of files.keys()) names.push(key);
+  return names.length;
 }

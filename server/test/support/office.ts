@@ -182,10 +182,10 @@ export const comment = (author: Client, { id }: { id: string }, text: string, pa
 /** A multipart body with one file, by default a small PDF. */
 export function fileBody(
   name = 'letter.pdf',
-  content: string | Uint8Array = `%PDF-1.4\n% ${unique()}\n%%EOF\n`,
+  content: string | Uint8Array<ArrayBuffer> = `%PDF-1.4\n% ${unique()}\n%%EOF\n`,
 ) {
   const body = new FormData();
-  body.append('file', new Blob([content]), name);
+  body.append('file', new Blob([Buffer.from(content)]), name);
   return body;
 }
 

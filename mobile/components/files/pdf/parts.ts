@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset by its require call. */
 // The files that pdf.js asks for while it draws. They ship with the app, so it needs no network.
 import { Asset } from 'expo-asset';
 import { DOCUMENT, WORKER } from './types';

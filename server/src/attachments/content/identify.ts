@@ -21,7 +21,7 @@ function compoundKind(streams: Set<string>, fileName: string): Kind {
   if (streams.has('powerpoint document')) return 'ppt';
   if (!streams.has('encryptioninfo') || !streams.has('encryptedpackage')) return undefined;
   // A password hides which kind of Office file it is, so there the name decides.
-  return packagedKinds.find(([kind]) => kind === allowedExtension(fileName))?.[0] ?? 'docx';
+  return packagedKinds.find(([kind]) => kind.startsWith(allowedExtension(fileName) ?? ''))?.[0] ?? 'docx';
 }
 
 async function zippedKind(path: string): Promise<Kind> {

@@ -1,0 +1,33 @@
+// The tests set their offices up with Node's own fetch, which Expo would replace.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const projectFor = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const { watchPlugins: _watchPlugins, snapshotResolver: _snapshotResolver, ...project } = preset;
+  return {
+    ...project,
+    roots: ['<rootDir>/test/app'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: {
+      ...preset.transform,
+      '(\\.wasm|\\.pfb|worker\\.min\\.mjs)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
+    setupFiles: [...preset.setupFiles, '<rootDir>/test/app/support/native-modules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/app/support/each-test.ts'],
+    // Expo Router's test renderer turns fake timers on, and these tests wait for a real server.
+    fakeTimers: {
+      doNotFake: [
+        ...['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask'],
+        ...['Timeout', 'Interval', 'Immediate'].flatMap((timer) => [`set${timer}`, `clear${timer}`]),
+        ...['AnimationFrame', 'IdleCallback'].flatMap((timer) => [`request${timer}`, `cancel${timer}`]),
+      ],
+    },
+  };
+};
+
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  globalSetup: '<rootDir>/test/app/support/start-stand-in.ts',
+  maxWorkers: 2,
+  testTimeout: 240_000,
+};
