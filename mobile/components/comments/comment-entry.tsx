@@ -2,9 +2,8 @@ import type { Comment } from '@docflow/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Row, Text } from '@/components/ui';
+import { Avatar, Column, Row, Text } from '@/components/ui';
 import { formatDateTime } from '@/lib/format/dates';
-import { Avatar } from './avatar';
 
 interface EntryProps {
   author: string;

@@ -1,18 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InboxList } from '@/components/inbox/inbox-list';
-import { EmptyState } from '@/components/ui';
+import { InboxWelcome } from '@/components/inbox/inbox-welcome';
 import { useLayout } from '@/hooks/use-layout';
 
 export default function InboxRoute(): ReactElement {
-  const { t } = useTranslation();
-  if (!useLayout().wide) return <InboxList />;
-  return (
-    <EmptyState
-      icon="drafts"
-      tone="neutral"
-      title={t('nothingOpen.title')}
-      message={t('nothingOpen.message')}
-    />
-  );
+  return useLayout().wide ? <InboxWelcome /> : <InboxList />;
 }

@@ -1,0 +1,49 @@
+import { documentStates, priorities, taskStates } from '@docflow/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, FilterChip, Row, SearchField, ToggleChip } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { setFilters, useInboxView } from '@/stores/inbox-store';
+
+export function InboxFilterBar(): ReactElement {
+  const { t } = useTranslation(['documents', 'tasks', 'common']);
+  const { tab, filters } = useInboxView();
+  const states =
+    tab === 'tasks'
+      ? taskStates.map((value) => ({ value, label: t(`tasks:state.${value}`) }))
+      : documentStates.map((value) => ({ value, label: t(`state.${value}`) }));
+  return (
+    <Column gap="xs" style={styles.bar}>
+      <SearchField
+        label={t('inbox.search')}
+        value={filters.q ?? ''}
+        onChangeText={(q) => setFilters({ q })}
+      />
+      <Row wrap style={styles.chips}>
+        <FilterChip
+          label={t('inbox.filter.state')}
+          options={states}
+          value={filters.state}
+          onChange={(state) => setFilters({ state })}
+        />
+        <FilterChip
+          label={t('inbox.filter.priority')}
+          options={priorities.map((value) => ({ value, label: t(`common:priority.${value}`) }))}
+          value={filters.priority}
+          onChange={(priority) => setFilters({ priority })}
+        />
+        <ToggleChip
+          label={t('inbox.filter.overdue')}
+          checked={filters.overdue ?? false}
+          onChange={(overdue) => setFilters({ overdue })}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  chips: { rowGap: 0 },
+});

@@ -1,0 +1,78 @@
+import { foldText, type InboxFilters, type InboxTab } from '@docflow/domain';
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { DeviceOnlyNote } from '@/components/sync/device-only-note';
+import { Button, EmptyState, Loader, type IconName } from '@/components/ui';
+import type { InboxList } from '@/hooks/use-inbox-list';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { clearFilters } from '@/stores/inbox-store';
+import { syncNow } from '@/stores/sync-store';
+
+interface OfTab {
+  tab: InboxTab;
+  filters: InboxFilters;
+}
+
+const icons: Record<InboxTab, IconName> = { documents: 'inbox', tasks: 'task-alt', sent: 'outbox' };
+
+function NoRows({ tab, filters: { q, state, priority, overdue } }: OfTab): ReactElement {
+  const { t } = useTranslation(['documents', 'common']);
+  if (foldText(q ?? '') || state || priority || overdue)
+    return (
+      <EmptyState
+        icon="search-off"
+        tone="neutral"
+        title={t('common:noMatches')}
+        message={t('inbox.empty.filtered')}
+      >
+        <Button label={t('inbox.empty.clear')} variant="outline" onPress={clearFilters} />
+      </EmptyState>
+    );
+  const title = t(tab === 'sent' ? 'inbox.empty.sentTitle' : 'inbox.empty.title');
+  return <EmptyState icon={icons[tab]} title={title} message={t(`inbox.empty.${tab}`)} />;
+}
+
+interface InboxRowsProps<Row> extends OfTab {
+  list: InboxList<Row>;
+  renderRow(row: Row, selected: boolean): ReactElement;
+}
+
+const idOf = ({ id }: { id: string }): string => id;
+
+export function InboxRows<Row extends { id: string }>({
+  list,
+  renderRow,
+  ...ofTab
+}: InboxRowsProps<Row>): ReactElement {
+  const [, , openId] = usePathname().split('/');
+  const refreshControl = usePullToRefresh(syncNow);
+  const footer = (
+    <View>
+      {list.loadingMore && <Loader inline />}
+      {list.deviceOnly && <DeviceOnlyNote />}
+    </View>
+  );
+  return (
+    <FlatList
+      // Another tab or filter is another list: it starts at its top, with one screenful drawn.
+      key={JSON.stringify(ofTab)}
+      data={list.rows}
+      keyExtractor={idOf}
+      renderItem={({ item }) => renderRow(item, item.id === openId)}
+      ListEmptyComponent={list.loading ? <Loader /> : <NoRows {...ofTab} />}
+      ListFooterComponent={footer}
+      onEndReached={list.loadMore}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={7}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

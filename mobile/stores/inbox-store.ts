@@ -1,0 +1,27 @@
+import type { InboxFilters, InboxTab } from '@docflow/domain';
+import { create } from 'zustand';
+import { device } from '@/lib/sync/device';
+
+interface InboxView {
+  tab: InboxTab;
+  filters: InboxFilters;
+}
+
+/** Outside the list, which is built anew when a tablet is turned. */
+export const useInboxView = create<InboxView>(() => ({ tab: 'documents', filters: {} }));
+
+export const setFilters = (change: InboxFilters): void =>
+  useInboxView.setState(({ filters }) => ({ filters: { ...filters, ...change } }));
+
+export const clearFilters = (): void => useInboxView.setState({ filters: {} });
+
+/** Tasks and documents have different states, so that filter does not cross between them. */
+export function showTab(next: InboxTab): void {
+  const { tab, filters } = useInboxView.getState();
+  const crosses = (tab === 'tasks') !== (next === 'tasks');
+  useInboxView.setState({ tab: next, filters: crosses ? { ...filters, state: undefined } : filters });
+}
+
+device.stores.session.subscribe(({ status }) => {
+  if (status === 'signedOut') useInboxView.setState(useInboxView.getInitialState());
+});
