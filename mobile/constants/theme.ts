@@ -99,6 +99,7 @@ export const size = {
   emblem: 64,
   rail: 96,
   textArea: 104,
+  qrCode: 176,
   fact: 152,
   listPaneMin: 320,
   listPaneMax: 420,

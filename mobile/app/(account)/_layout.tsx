@@ -1,11 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { GuestsOnly } from '@/components/account/guests-only';
 
+/** A stack of their own, so that signing in leaves none of these screens behind the Inbox. */
 export default function AccountLayout(): ReactElement {
-  return (
-    <GuestsOnly>
-      <Stack screenOptions={{ headerShown: false }} />
-    </GuestsOnly>
-  );
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

@@ -1,24 +1,27 @@
-import { registerInput } from '@docflow/domain';
-import { useState, type ReactElement } from 'react';
+import { registerInput, type SignUpRule } from '@docflow/domain';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/ui';
 import { useSchemaForm, useSubmit } from '@/hooks/use-schema-form';
 import { enter } from '@/lib/account/enter';
-import { ApiError } from '@/lib/api/errors';
+import { api } from '@/lib/api/client';
 import { AccountPage } from './account-page';
 import { GuestFormEnd } from './guest-form-end';
 import { emailInput, nameInput, newPasswordInput, verbatimInput } from './input-kinds';
 
 export function CreateAccountScreen(): ReactElement {
   const { t } = useTranslation('account');
-  const [needsCode, setNeedsCode] = useState(false);
+  const rule = useQuery({
+    queryKey: ['/auth/sign-up'],
+    queryFn: async () => (await api.get<SignUpRule>('/auth/sign-up')).data,
+  });
   const form = useSchemaForm(registerInput, { displayName: '', email: '', password: '', signUpCode: '' });
-  const submit = useSubmit(form, (values) =>
-    enter('register', values).catch((error: unknown) => {
-      if (error instanceof ApiError && error.fields?.signUpCode) setNeedsCode(true);
-      throw error;
-    }),
-  );
+  const submit = useSubmit(form, async (values) => {
+    // The server may have been out of reach when this screen opened.
+    if (!rule.data) await rule.refetch();
+    await enter('register', values);
+  });
   const { control } = form;
   return (
     <AccountPage title={t('createAccount.title')} lead={t('createAccount.lead')}>
@@ -46,14 +49,13 @@ export function CreateAccountScreen(): ReactElement {
         {...newPasswordInput()}
         onSubmitEditing={submit}
       />
-      {needsCode && (
+      {rule.data?.codeRequired && (
         <FormText
           control={control}
           name="signUpCode"
           label={t('createAccount.signUpCode')}
           hint={t('createAccount.signUpCodeHint')}
           {...verbatimInput}
-          autoFocus
           onSubmitEditing={submit}
         />
       )}

@@ -1,4 +1,4 @@
-import { router, useGlobalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GoHome } from '@/components/navigation/gates';
@@ -11,7 +11,7 @@ import { SignOutButton } from './sign-out-button';
 export function GuestsOnly({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('account');
   const email = useSession((session) => (session.status === 'signedIn' ? session.me?.email : undefined));
-  const { code } = useGlobalSearchParams();
+  const { code } = useLocalSearchParams();
   const [wasGuest, setWasGuest] = useState(false);
   if (!email && !wasGuest) setWasGuest(true);
 

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenDetail } from '@/components/navigation/split-view';
@@ -23,7 +23,7 @@ export function AdminMenu(): ReactElement {
     <Screen
       title={t('common:navigation.admin')}
       subtitle={organization?.name}
-      back={wide ? undefined : '/settings'}
+      back={wide ? undefined : () => router.navigate('/settings')}
     >
       <RowGroup>
         {pages.map(({ name, icon }) => (

@@ -40,7 +40,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const form = useSchemaForm(changePasswordInput, { currentPassword: '', password: '' });
   const submit = useSubmit(form, async (values) => {
-    await api.post('/me/password', values);
+    await api.post('/auth/change-password', values);
     onClose();
     toast.success(t('settings.passwordChanged'));
   });
