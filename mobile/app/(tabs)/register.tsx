@@ -1,8 +1,12 @@
+import { may } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui';
+import { Allowed } from '@/components/navigation/allowed';
+import { RegisterScreen } from '@/components/register/register-screen';
 
 export default function RegisterRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.register')} />;
+  return (
+    <Allowed if={may.readRegister}>
+      <RegisterScreen />
+    </Allowed>
+  );
 }

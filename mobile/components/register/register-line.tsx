@@ -1,0 +1,195 @@
+import type { RegisterLine } from '@docflow/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StateBadge } from '@/components/documents/state-badge';
+import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { size, space } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { formatDate } from '@/lib/format/dates';
+
+type LineProps = { line: RegisterLine };
+
+const open = ({ documentId }: RegisterLine): void =>
+  router.push(`/documents/${documentId}`, { withAnchor: true });
+
+/** Each column's share of the width. A narrow table puts the date and the place under their neighbours. */
+const shares = { number: 5, date: 3, title: 8, party: 5.5, state: 3.5, location: 4.5 } as const;
+type ColumnName = keyof typeof shares;
+const columnsOf = (full: boolean): ColumnName[] =>
+  full ? ['number', 'date', 'title', 'party', 'state', 'location'] : ['number', 'title', 'party', 'state'];
+
+function Quiet({ text }: { text: string | null | false }): ReactElement | null {
+  return text ? (
+    <Text variant="caption" color="textMuted">
+      {text}
+    </Text>
+  ) : null;
+}
+
+function Numbers({ line }: LineProps): ReactElement {
+  return (
+    <>
+      <Text variant="small" weight="bold">
+        {line.incomingNo ?? line.refNo}
+      </Text>
+      <Quiet text={line.incomingNo && line.refNo} />
+    </>
+  );
+}
+
+function Party({ line: { direction, party } }: LineProps): ReactElement {
+  const { t } = useTranslation('documents');
+  const incoming = direction === 'incoming';
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name={incoming ? 'south-west' : 'north-east'} color={incoming ? 'info' : 'accent'} />
+      <Column fill>
+        <Text variant="small" color="textSecondary">
+          {party ? t(incoming ? 'people.from' : 'people.to', { name: party }) : t(`direction.${direction}`)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function TableHead({ full }: { full: boolean }): ReactElement {
+  const { t } = useTranslation('timeline');
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, styles.head]}>
+      {columnsOf(full).map((name) => (
+        <Text
+          key={name}
+          role="columnheader"
+          variant="caption"
+          weight="bold"
+          color="textSecondary"
+          style={{ flex: shares[name] }}
+        >
+          {t(`register.column.${name}`)}
+        </Text>
+      ))}
+      <View style={styles.end} />
+    </View>
+  );
+}
+
+export function TableLine({ line, full }: LineProps & { full: boolean }): ReactElement {
+  const { t } = useTranslation('timeline');
+  const styles = useStyles();
+  const date = formatDate(line.date);
+  const cells: Record<ColumnName, ReactElement> = {
+    number: (
+      <>
+        <Numbers line={line} />
+        <Quiet text={!full && date} />
+      </>
+    ),
+    date: <Text variant="small">{date}</Text>,
+    title: (
+      <>
+        <Text variant="small">{line.title}</Text>
+        <Quiet text={line.senderRef && t('register.senderRef', { ref: line.senderRef })} />
+      </>
+    ),
+    party: <Party line={line} />,
+    state: (
+      <>
+        <StateBadge state={line.state} />
+        <Quiet text={!full && line.location} />
+      </>
+    ),
+    location: <Text variant="small">{line.location}</Text>,
+  };
+  const content = (
+    <>
+      {columnsOf(full).map((name) => (
+        <Column key={name} role="cell" gap="xxs" style={{ flex: shares[name] }}>
+          {cells[name]}
+        </Column>
+      ))}
+      <View role="cell" style={styles.end}>
+        {line.readable ? (
+          <IconButton
+            icon="chevron-right"
+            label={t('register.open', { refNo: line.refNo })}
+            onPress={() => open(line)}
+          />
+        ) : (
+          <Locked />
+        )}
+      </View>
+    </>
+  );
+  // The whole row takes a tap; the keyboard and screen readers use the button at its end.
+  return line.readable ? (
+    <Touchable role="row" accessible={false} tabIndex={-1} onPress={() => open(line)} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="row" style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+function Locked(): ReactElement {
+  const { t } = useTranslation('timeline');
+  return (
+    <View accessible role="img" aria-label={t('register.locked')}>
+      <Icon name="lock-outline" />
+    </View>
+  );
+}
+
+export function PhoneLine({ line }: LineProps): ReactElement {
+  const { t } = useTranslation(['timeline', 'documents']);
+  const styles = useStyles();
+  const content = (
+    <>
+      <Column fill gap="xs">
+        <Row align="flex-start">
+          <Column fill>
+            <Numbers line={line} />
+          </Column>
+          <Quiet text={formatDate(line.date)} />
+        </Row>
+        <Text numberOfLines={2}>{line.title}</Text>
+        <Party line={line} />
+        <Row>
+          <StateBadge state={line.state} />
+          <Column fill>
+            <Quiet text={t('documents:people.with', { names: line.location })} />
+          </Column>
+        </Row>
+      </Column>
+      {line.readable ? <Icon name="chevron-right" /> : <Locked />}
+    </>
+  );
+  return line.readable ? (
+    <Touchable onPress={() => open(line)} style={styles.card}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.card}>{content}</View>
+  );
+}
+
+const useStyles = themedStyles((colors) => {
+  const line = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.lg,
+    borderBottomWidth: size.line,
+    borderColor: colors.border,
+  } as const;
+  return {
+    row: { ...line, minHeight: size.row, paddingVertical: space.sm, paddingRight: space.xs },
+    head: { minHeight: size.avatar, backgroundColor: colors.surfaceMuted },
+    end: { width: size.target, alignItems: 'center' },
+    card: { ...line, paddingVertical: space.md, paddingRight: space.md },
+  };
+});

@@ -1,0 +1,63 @@
+import { addDays } from '@docflow/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingMark } from '@/components/sync/pending-mark';
+import { useActionName } from '@/components/sync/use-action-name';
+import { useToday } from '@/hooks/use-today';
+import { formatDate, formatDateTime, formatTime } from '@/lib/format/dates';
+import type { TimelineRow } from '@/lib/timeline/rows';
+import type { Clock } from '@/lib/timeline/wording';
+import { EntryStop } from './entry-stop';
+import { Note, Stop } from './stop';
+
+interface HistoryRowProps {
+  row: TimelineRow;
+  first: boolean;
+  refNo: string;
+  clock: Clock;
+  onShowRecipients(leadId: string): void;
+}
+
+export function HistoryRow({ row, first, refNo, clock, onShowRecipients }: HistoryRowProps): ReactElement {
+  const { t } = useTranslation('timeline');
+  const today = useToday();
+  const actionName = useActionName();
+  const { event, opens, last, latest } = row;
+  const dayNames: Record<string, string> = {
+    pending: t('history.waiting'),
+    [today]: t('history.today'),
+    [addDays(today, -1)]: t('history.yesterday'),
+  };
+  const place = { day: opens && (dayNames[opens] ?? formatDate(opens)), first, last, latest };
+  if (event.type === 'entry')
+    return <EntryStop entry={event.entry} place={place} clock={clock} onShowRecipients={onShowRecipients} />;
+
+  const shared = { place, time: formatTime(event.at, clock.zone) };
+  const time = formatDateTime(event.at, clock.zone);
+  if (event.type === 'created') {
+    const what = t('history.created', { refNo });
+    return (
+      <Stop
+        {...shared}
+        icon="edit-note"
+        tone="neutral"
+        heading={what}
+        byline={latest ? t('history.notRouted') : undefined}
+        sentence={t('sentence.at', { what, time })}
+      />
+    );
+  }
+  const action = actionName(event.action.kind);
+  return (
+    <Stop
+      {...shared}
+      icon="cloud-upload"
+      tone="warning"
+      heading={action}
+      sentence={t('sentence.pending', { action, time })}
+    >
+      <Note text={event.action.text} />
+      <PendingMark action={event.action} />
+    </Stop>
+  );
+}
