@@ -1,4 +1,5 @@
 import { limits, type Notification } from '@docflow/domain';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { queuedReads } from '@/lib/sync/actions';
 import { device } from '@/lib/sync/device';
@@ -52,7 +53,8 @@ export function useNotifications(): Notifications {
 
 /** Reads the notifications about a document or task while it is on screen. Returns whether it is. */
 export function useReadNotificationsOf(subjectId: string | undefined): boolean {
-  const seen = useInFront();
+  const inFront = useInFront();
+  const seen = useIsFocused() && inFront;
   const items = useCache((cache) => cache.notifications.items);
   useEffect(() => {
     if (seen) items.filter(({ refId }) => refId === subjectId).forEach(markNotificationRead);

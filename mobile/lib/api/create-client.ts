@@ -73,7 +73,7 @@ export function createClient(adapter: AxiosAdapter | undefined, host: Host): Axi
 
   async function conclude(call: Call | undefined, answer: Answer): Answer {
     const account = call?.account;
-    if (!call || !account || call.url?.startsWith('/auth/')) return answer;
+    if (!call || !account || /^\/auth\/(?!change-password)/.test(call.url ?? '')) return answer;
     const response = await refreshing(call, account, answer).catch(async (error: unknown) => {
       await afterCall(account, call, await toApiError(error));
       return reject(error);

@@ -1,8 +1,6 @@
 // The system may start the app for this task alone, with no screen, so it is defined as the module loads.
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import '@/lib/files/upkeep';
-import '@/lib/push/channel';
 import { device } from './device';
 import { ignore } from './timing';
 

@@ -32,8 +32,10 @@ function mark(action: NewAction, version: string): void {
   device.account?.enqueue(action).catch(ignore);
 }
 
+/** Opening one that came from a search is also what makes sync keep it on the device. */
 export function markOpened(document: DocumentView): void {
-  if (withRead(document, currentReads()).unread)
+  const needed = document.unread || !device.cache.getState().entries.has(document.id);
+  if (needed && (currentReads().get(document.id) ?? -1) < document.revision)
     mark(documentRead(document), `${document.revision} ${document.updatedAt}`);
 }
 

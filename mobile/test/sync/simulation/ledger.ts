@@ -1,0 +1,63 @@
+import type { SyncResult } from '@docflow/domain';
+import type { QueuedAction } from '../../../lib/sync/actions';
+
+export interface Made {
+  /** What the witness notes when it is applied. */
+  token: string;
+  /** Known once the action has shown as pending. */
+  key?: string;
+  /** The app told the user that it could not be stored. */
+  turnedAway?: boolean;
+}
+
+export const tokenOf = ({ text, subject, kind }: QueuedAction) => text ?? `${subject.id} ${kind}`;
+
+/** What each user did, in order, and what the server answered, heard before the network could lose it. */
+export class Ledger {
+  readonly byUser = new Map<string, Made[]>();
+  readonly faults: Record<string, number> = {};
+  private readonly statuses = new Map<string, Set<number>>();
+  size = 0;
+
+  add(userId: string, made: Made) {
+    this.byUser.set(userId, [...(this.byUser.get(userId) ?? []), made]);
+    this.size++;
+  }
+
+  count(fault: string) {
+    this.faults[fault] = (this.faults[fault] ?? 0) + 1;
+  }
+
+  hear(results: SyncResult[]) {
+    for (const { key, status } of results)
+      this.statuses.set(key, (this.statuses.get(key) ?? new Set()).add(status));
+  }
+
+  /** The server keeps no refusals, so an action whose refusal was lost is judged anew when it comes again. */
+  private judgedTwice(key = '') {
+    const statuses = [...(this.statuses.get(key) ?? [])];
+    return (
+      statuses.some((status) => status >= 400 && status < 500) && statuses.some((status) => status < 300)
+    );
+  }
+
+  /** Each action was applied once and in order, or is in Not sent, and never both. */
+  judge(userId: string, notSent: QueuedAction[], applied: Map<string, number[]>) {
+    const refused = new Set(notSent.map(tokenOf));
+    const violations: string[] = [];
+    let latest = 0;
+    for (const { token, key, turnedAway } of this.byUser.get(userId) ?? []) {
+      const places = applied.get(token) ?? [];
+      const [place] = places;
+      if (places.length > 1) violations.push(`applied twice: ${token}`);
+      if (place === undefined) {
+        if (key && !refused.has(token)) violations.push(`lost: ${token}`);
+      } else if (turnedAway) violations.push(`turned away, yet applied: ${token}`);
+      else if (this.judgedTwice(key)) this.count('refusal lost, then accepted');
+      else if (refused.has(token)) violations.push(`in Not sent, yet applied: ${token}`);
+      else if (place < latest) violations.push(`out of order: ${token}`);
+      else latest = place;
+    }
+    return violations;
+  }
+}
