@@ -8,9 +8,10 @@ const projectFor = (platform) => {
     ...project,
     roots: ['<rootDir>/test/app'],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: {
-      ...preset.transform,
-      '(\\.wasm|\\.pfb|worker\\.min\\.mjs)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    // To the app, pdf.js's worker, decoders and fonts are assets like any image.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^pdfjs-dist/.*(worker\\.min\\.mjs|wasm|pfb)$': '<rootDir>/assets/images/icon.png',
     },
     setupFiles: [...preset.setupFiles, '<rootDir>/test/app/support/native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/each-test.ts'],
