@@ -10,5 +10,4 @@ export default defineConfig({
   shims: true,
   dts: false,
   deps: { onlyBundle: false },
-  logLevel: 'warn',
 });

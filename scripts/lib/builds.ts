@@ -12,7 +12,7 @@ const SHARED_INPUTS = ['domain/src', 'package.json', 'package-lock.json'];
 export function buildServer(): Promise<void> {
   return buildIfStale('server/dist', ['server/src', 'tsdown.config.ts'], async () => {
     progress('Building the server…');
-    await run(['npx', 'tsdown']);
+    await run(['npx', 'tsdown', '--log-level=error']);
   });
 }
 

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { readSettings } from '../settings';
+import { printResetLink, printSignUpCode } from './account-commands';
 import { backup, restore, verify } from './backup-commands';
 import { demo } from './demo';
 import { explain } from './explain';
@@ -49,6 +50,17 @@ program
   .command('verify')
   .description('check every stored file against its recorded SHA-256')
   .action(() => verify(settings()));
+
+program
+  .command('reset-password')
+  .description('print a single-use link with which someone sets a new password')
+  .argument('<email>')
+  .action((email: string) => printResetLink(settings(), email));
+
+program
+  .command('signup-code')
+  .description('print a single-use code for creating an account when SIGN_UP=code')
+  .action(() => printSignUpCode(settings()));
 
 try {
   await program.parseAsync();
