@@ -1,4 +1,4 @@
-import { createOrganization, signUp } from '../server/test/support/office';
+import { createOrganization, draft, signUp } from '../server/test/support/office';
 import { startTestServer } from '../server/test/support/server';
 import { expectAccessible } from './support/accessibility';
 import { button, choose, dialog, field, heading, newPerson, shownLink } from './support/admin';
@@ -236,4 +236,24 @@ test('Settings changes the name, the password, notifications and the theme', asy
 
   await button(page, 'Sign out').click();
   await signIn(page, { email: admin.email, password });
+});
+
+test('signing out warns while an action is waiting', async ({ server, openAs }) => {
+  const { admin } = await createOrganization(server.url);
+  const letter = await draft(admin);
+  const page = await openAs(admin);
+  await page.goto(`/app/documents/${letter.id}`);
+  await field(page, 'Add a comment').fill('Check the annex');
+  await page.context().setOffline(true);
+  await button(page, 'Send comment').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 action is waiting');
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
 });

@@ -205,3 +205,14 @@ test('offline, administration says so and keeps what was typed', async ({ server
   await page.context().setOffline(false);
   await expect(page.getByText('No partners yet')).toBeVisible();
 });
+
+test('the keyboard goes from the navigation to the screen in view, not to one behind it', async ({
+  server,
+  openAs,
+}) => {
+  const page = await openAs((await createOrganization(server.url)).admin);
+  await page.getByRole('tab', { name: 'Settings' }).press('Enter');
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toContainText('Change password');
+});

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { InsecureNotice } from '@/components/account/insecure-notice';
 import { AppTheme } from '@/components/navigation/app-theme';
 import { GestureRoot } from '@/components/navigation/gesture-root';
@@ -16,6 +17,8 @@ import { useSession } from '@/stores/session-store';
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
 void preventAutoHideAsync();
+// Off by default in a browser, where the keyboard would then walk through the tabs that are out of view.
+enableScreens();
 
 export default function RootLayout(): ReactElement {
   const fontsSettled = useFontsSettled();

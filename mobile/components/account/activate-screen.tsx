@@ -8,7 +8,7 @@ import { enter } from '@/lib/account/enter';
 import { pastedCode } from '@/lib/account/typed-addresses';
 import { AccountPage } from './account-page';
 import { GuestFormEnd } from './guest-form-end';
-import { nameInput, newPasswordInput, verbatimInput } from './input-kinds';
+import { leadsTo, nameInput, newPasswordInput, verbatimInput } from './input-kinds';
 
 const schema = activateInput.extend({ code: pastedCode.pipe(activateInput.shape.code) });
 
@@ -26,16 +26,14 @@ export function ActivateScreen(): ReactElement {
         label={t('activate.code')}
         hint={code ? undefined : t('codeHint')}
         {...verbatimInput}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('displayName')}
+        {...leadsTo(form, 'displayName')}
       />
       <FormText
         control={control}
         name="displayName"
         label={t('name')}
         {...nameInput}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormText
         control={control}

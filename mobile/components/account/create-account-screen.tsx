@@ -8,7 +8,7 @@ import { enter } from '@/lib/account/enter';
 import { api } from '@/lib/api/client';
 import { AccountPage } from './account-page';
 import { GuestFormEnd } from './guest-form-end';
-import { emailInput, nameInput, newPasswordInput, verbatimInput } from './input-kinds';
+import { leadsTo, emailInput, nameInput, newPasswordInput, verbatimInput } from './input-kinds';
 
 export function CreateAccountScreen(): ReactElement {
   const { t } = useTranslation('account');
@@ -30,8 +30,7 @@ export function CreateAccountScreen(): ReactElement {
         name="displayName"
         label={t('name')}
         {...nameInput}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('email')}
+        {...leadsTo(form, 'email')}
       />
       <FormText
         control={control}
@@ -39,8 +38,7 @@ export function CreateAccountScreen(): ReactElement {
         label={t('email')}
         {...emailInput}
         autoComplete="email"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormText
         control={control}

@@ -1,4 +1,5 @@
 import { limits } from '@docflow/domain';
+import type { FieldPath, FieldValues, UseFormSetFocus } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { i18n } from '@/lib/i18n';
 
@@ -20,4 +21,14 @@ export const newPasswordInput = (): Pick<TextInputProps, 'autoComplete'> & { hin
   ...passwordInput,
   autoComplete: 'new-password',
   hint: i18n.t('account:passwordHint', { count: limits.passwordMin }),
+});
+
+/** The return key moves on to the next field, and the keyboard stays open. */
+export const leadsTo = <Values extends FieldValues>(
+  form: { setFocus: UseFormSetFocus<Values> },
+  next: FieldPath<Values>,
+): Pick<TextInputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> => ({
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => form.setFocus(next),
 });

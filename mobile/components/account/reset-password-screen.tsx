@@ -8,7 +8,7 @@ import { enter } from '@/lib/account/enter';
 import { pastedCode } from '@/lib/account/typed-addresses';
 import { AccountPage } from './account-page';
 import { GuestFormEnd } from './guest-form-end';
-import { newPasswordInput, verbatimInput } from './input-kinds';
+import { leadsTo, newPasswordInput, verbatimInput } from './input-kinds';
 
 const schema = resetPasswordInput.extend({ code: pastedCode.pipe(resetPasswordInput.shape.code) });
 
@@ -25,8 +25,7 @@ export function ResetPasswordScreen(): ReactElement {
         label={t('reset.code')}
         hint={code ? undefined : t('codeHint')}
         {...verbatimInput}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormText
         control={form.control}

@@ -7,7 +7,7 @@ import { useSchemaForm, useSubmit } from '@/hooks/use-schema-form';
 import { enter } from '@/lib/account/enter';
 import { useSession } from '@/stores/session-store';
 import { AccountPage } from './account-page';
-import { emailInput, passwordInput } from './input-kinds';
+import { leadsTo, emailInput, passwordInput } from './input-kinds';
 import { ServerAddress } from './server-address';
 
 export function SignInScreen(): ReactElement {
@@ -25,8 +25,7 @@ export function SignInScreen(): ReactElement {
         label={t('email')}
         {...emailInput}
         autoComplete="username"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormText
         control={control}

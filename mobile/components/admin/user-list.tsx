@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, EmptyState, IconDisc, ListRow, Row, RowGroup, SearchField } from '@/components/ui';
 import { usePagedList } from '@/hooks/use-paged-list';
+import { useSettled } from '@/hooks/use-settled';
 import { useWholeList } from '@/hooks/use-whole-list';
 import { useMe } from '@/stores/session-store';
 import { InvitationSheet } from './invitation-sheet';
@@ -14,7 +15,7 @@ export function UserList(): ReactElement {
   const me = useMe();
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<UserProfile | Invitation | null>(null);
-  const q = search.trim();
+  const q = useSettled(search.trim());
   const users = usePagedList<UserProfile>('/users', { q });
   const { data: departments } = useWholeList<Department>('/departments');
   const { data: invitations = [], dataUpdatedAt: loadedAt } = useWholeList<Invitation>('/invitations');

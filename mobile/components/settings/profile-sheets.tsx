@@ -1,7 +1,7 @@
 import { changePasswordInput, profileInput } from '@docflow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameInput, newPasswordInput, passwordInput } from '@/components/account/input-kinds';
+import { leadsTo, nameInput, newPasswordInput, passwordInput } from '@/components/account/input-kinds';
 import { FormSheet, FormText } from '@/components/ui';
 import { useSchemaForm, useSubmit } from '@/hooks/use-schema-form';
 import { api } from '@/lib/api/client';
@@ -59,8 +59,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
         label={t('settings.currentPassword')}
         {...passwordInput}
         autoFocus
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <FormText
         control={form.control}

@@ -25,6 +25,7 @@ jest.mock('expo-task-manager', () => ({ defineTask() {} }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => {} }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 
 jest.mock('expo-image-picker', () => ({
   CameraType: { back: 'back' },
