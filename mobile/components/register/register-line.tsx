@@ -15,7 +15,7 @@ const open = ({ documentId }: RegisterLine): void =>
   router.push(`/documents/${documentId}`, { withAnchor: true });
 
 /** Each column's share of the width. A narrow table puts the date and the place under their neighbours. */
-const shares = { number: 5, date: 3, title: 8, party: 5.5, state: 3.5, location: 4.5 } as const;
+const shares = { number: 5.5, date: 3.2, title: 7, party: 6, state: 4.2, location: 5 } as const;
 type ColumnName = keyof typeof shares;
 const columnsOf = (full: boolean): ColumnName[] =>
   full ? ['number', 'date', 'title', 'party', 'state', 'location'] : ['number', 'title', 'party', 'state'];
@@ -40,14 +40,14 @@ function Numbers({ line }: LineProps): ReactElement {
 }
 
 function Party({ line: { direction, party } }: LineProps): ReactElement {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['timeline', 'documents']);
   const incoming = direction === 'incoming';
   return (
     <Row gap="xs" align="flex-start">
       <Icon name={incoming ? 'south-west' : 'north-east'} color={incoming ? 'info' : 'accent'} />
       <Column fill>
         <Text variant="small" color="textSecondary">
-          {party ? t(incoming ? 'people.from' : 'people.to', { name: party }) : t(`direction.${direction}`)}
+          {party ? t(`register.${direction}`, { name: party }) : t(`documents:direction.${direction}`)}
         </Text>
       </Column>
     </Row>

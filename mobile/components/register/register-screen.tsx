@@ -1,4 +1,4 @@
-import type { RegisterLine } from '@docflow/domain';
+import { dateIn, type RegisterLine } from '@docflow/domain';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +30,8 @@ import { useSession } from '@/stores/session-store';
 import { PhoneLine, TableHead, TableLine } from './register-line';
 
 const PATH = '/register';
+// Years of lines take longer to arrive than any other answer.
+const EXPORT_TIMEOUT_MS = 300_000;
 const directions = ['incoming', 'outgoing'] as const;
 
 interface Filters {
@@ -43,6 +45,7 @@ async function exportLines(filters: Filters, code: string | undefined): Promise<
   const { data } = await api.get<ArrayBuffer>(PATH, {
     params: { ...filters, format: 'csv' },
     responseType: 'arraybuffer',
+    timeout: EXPORT_TIMEOUT_MS,
   });
   const name = ['register', code, filters.year, filters.direction].filter(Boolean).join('-');
   await saveFile({ fileName: `${name}.csv`, mimeType: 'text/csv', data: new Uint8Array(data) });
@@ -65,7 +68,8 @@ export function RegisterScreen(): ReactElement {
     useCallback(() => void queryClient.invalidateQueries({ queryKey: [PATH] }, { cancelRefetch: false }), []),
   );
 
-  const firstYear = Math.min(thisYear, Number(organization?.createdAt.slice(0, 4) ?? thisYear));
+  const founded = organization && dateIn(organization.timeZone, new Date(organization.createdAt));
+  const firstYear = Math.min(thisYear, Number(founded?.slice(0, 4) ?? thisYear));
   const years = Array.from({ length: thisYear - firstYear + 1 }, (_, back) => String(thisYear - back));
   const full = width >= size.page;
   const empty = Object.values(filters).some(Boolean) ? (
@@ -93,7 +97,7 @@ export function RegisterScreen(): ReactElement {
       }
     >
       <Column gap="sm" style={styles.filters}>
-        <Row wrap style={styles.controls}>
+        <Row wrap>
           <View style={styles.search}>
             <SearchField
               label={t('register.search')}
@@ -146,7 +150,6 @@ export function RegisterScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  controls: { rowGap: space.xs },
   search: { flexGrow: 1, flexShrink: 1, flexBasis: size.listPaneMin },
   lines: { flex: 1 },
 });

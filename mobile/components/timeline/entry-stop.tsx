@@ -1,7 +1,7 @@
 import type { TimelineEntry } from '@docflow/domain';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row } from '@/components/ui';
+import { Button, Divider, Row } from '@/components/ui';
 import { formatTime } from '@/lib/format/dates';
 import {
   bylineOf,
@@ -67,7 +67,12 @@ export function EntryStop({ entry, place, clock, onShowRecipients }: EntryStopPr
       {summed ? (
         <ReceiptsSummary legs={legs} />
       ) : (
-        legs.map((leg) => <LegDetails key={leg.step.id} leg={leg} clock={clock} named={legs.length > 1} />)
+        legs.map((leg) => (
+          <Fragment key={leg.step.id}>
+            {legs.length > 1 && <Divider />}
+            <LegDetails leg={leg} clock={clock} named={legs.length > 1} />
+          </Fragment>
+        ))
       )}
     </Stop>
   );

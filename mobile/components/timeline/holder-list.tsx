@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, Icon, Row, Text, type IconName } from '@/components/ui';
-import { space } from '@/constants/theme';
 import { useToday } from '@/hooks/use-today';
 import { i18n } from '@/lib/i18n';
 import { MOST_LISTED } from '@/lib/timeline/wording';
@@ -35,17 +34,20 @@ export function HolderList({ document: { holders, state } }: { document: Documen
   return (
     <Column gap="sm">
       {named.slice(0, MOST_LISTED).map((holder) => (
-        <Row key={holder.id} wrap style={styles.holder}>
+        <Row key={holder.id}>
           <Row style={styles.name}>
             <Icon name={holderIcons[holder.type]} />
             <Text variant="label" style={styles.name}>
               {holderName(holder, me)}
             </Text>
           </Row>
-          {holder.progress !== 'completed' && isDocumentOverdue({ state, dueOn: holder.deadline }, today) && (
-            <Badge label={t('common:overdue')} tone="danger" />
-          )}
-          {holder.progress && <ProgressBadge progress={holder.progress} />}
+          <Column gap="xs">
+            {holder.progress !== 'completed' &&
+              isDocumentOverdue({ state, dueOn: holder.deadline }, today) && (
+                <Badge label={t('common:overdue')} tone="danger" />
+              )}
+            {holder.progress && <ProgressBadge progress={holder.progress} />}
+          </Column>
         </Row>
       ))}
       {named.length > MOST_LISTED && (
@@ -65,4 +67,4 @@ export function HolderList({ document: { holders, state } }: { document: Documen
   );
 }
 
-const styles = StyleSheet.create({ holder: { rowGap: space.xs }, name: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { flex: 1 } });

@@ -44,11 +44,11 @@ export function LegDetails({ leg, clock, named }: LegDetailsProps): ReactElement
   return (
     <Column gap={named ? 'xxs' : 'sm'}>
       {named && (
-        <Row wrap justify="space-between" style={styles.facts}>
+        <Row justify="space-between">
           <Text variant="label" style={styles.shrinks}>
             {step.toName}
           </Text>
-          {progress && <ProgressBadge progress={progress} />}
+          <View>{progress && <ProgressBadge progress={progress} />}</View>
         </Row>
       )}
       {metered && (
@@ -57,7 +57,7 @@ export function LegDetails({ leg, clock, named }: LegDetailsProps): ReactElement
           <ReceiptMeter progress={metered} />
         </Row>
       )}
-      <Row wrap gap="md" style={styles.facts}>
+      <Row wrap gap="md" style={{ rowGap: space.xs }}>
         {badge && (
           <View>
             <ProgressBadge progress={badge} />
@@ -78,6 +78,5 @@ export function LegDetails({ leg, clock, named }: LegDetailsProps): ReactElement
 
 const styles = StyleSheet.create({
   fact: { maxWidth: '100%' },
-  facts: { rowGap: space.xs },
   shrinks: { flexShrink: 1 },
 });

@@ -42,7 +42,7 @@ export function RecipientsSheet({ entry, clock, onClose }: RecipientsSheetProps)
       {entry.legs.length > MOST_LISTED && (
         <Column gap="xs" style={styles.filters}>
           <SearchField label={t('recipients.search')} value={search} onChangeText={setSearch} />
-          <Row wrap style={styles.chips}>
+          <Row wrap style={{ rowGap: 0 }}>
             {counts.map(({ progress, count }) => (
               <ToggleChip
                 key={progress}
@@ -81,6 +81,5 @@ export function RecipientsSheet({ entry, clock, onClose }: RecipientsSheetProps)
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg },
-  chips: { rowGap: 0 },
   leg: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -1,10 +1,8 @@
 import type { DocumentBundle } from '@docflow/domain';
-import { lazy, Suspense, type ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loader, Sheet } from '@/components/ui';
-
-// The QR encoder stays out of the web app's first load.
-const SlipContent = lazy(() => import('./slip-content'));
+import { SlipContent } from './deferred';
 
 export function SlipSheet({ bundle, onClose }: { bundle: DocumentBundle; onClose(): void }): ReactElement {
   const { t } = useTranslation('timeline');

@@ -66,7 +66,7 @@ export function Stop({
           </View>
           {!place.last && <View style={styles.line} />}
         </View>
-        <View style={[styles.body, !!frame && styles.frame]}>
+        <View style={[styles.body, !!frame && styles.frame, struck && styles.faded]}>
           <Column accessible role="article" aria-label={sentence} gap="sm">
             {!!frame && (
               <Row gap="xs">
@@ -139,6 +139,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   heading: { flex: 1, textTransform: 'uppercase' },
+  faded: { borderColor: colors.border },
   struck: { textDecorationLine: 'line-through' },
   note: {
     alignSelf: 'flex-start',

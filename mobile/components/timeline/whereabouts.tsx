@@ -70,7 +70,10 @@ export function Whereabouts({
   const since = earliest(holders.map((holder) => holder.since)) ?? document.movedAt;
   const stages = milestonesOf(state, steps).map((stage) => ({
     ...stage,
-    label: t(`documents:state.${stage.state}`),
+    label:
+      stage.state === 'draft' && document.orgId !== me.orgId
+        ? t('now.arrived')
+        : t(`documents:state.${stage.state}`),
   }));
   const stage = stages.filter(({ reached }) => reached).length;
 
@@ -89,8 +92,15 @@ export function Whereabouts({
           </Text>
           <Text variant="small" color="textSecondary">
             {t('now.since', { time: formatDateTime(since, clock.zone) })}
-            {!closed && ` · ${formatDuration(clock.now - Date.parse(since))}`}
+            {!closed && ` · ${formatDuration(clock.now - Date.parse(since)).replaceAll(' ', '\u00A0')}`}
           </Text>
+          {lone?.progress && (
+            <Row style={styles.receipt}>
+              <View style={styles.ring}>
+                <ProgressBadge progress={lone.progress} />
+              </View>
+            </Row>
+          )}
         </Column>
       </Row>
       <Column gap="lg" style={styles.rest}>
@@ -100,10 +110,9 @@ export function Whereabouts({
           label={t('now.stage', { stage, count: stages.length, name: t(`documents:state.${state}`) })}
         />
         {!lone && <HolderList document={document} />}
-        {((document.dueOn && !closed) || lone?.progress || document.needsReassignment) && (
+        {((document.dueOn && !closed) || document.needsReassignment) && (
           <Row wrap justify="space-between">
             <Deadline document={document} />
-            {lone?.progress && <ProgressBadge progress={lone.progress} />}
             {document.needsReassignment && (
               <Badge label={t('documents:needsReassignment')} tone="warning" icon="person-off" />
             )}
@@ -114,7 +123,9 @@ export function Whereabouts({
   );
 }
 
-const useStyles = themedStyles(() => ({
+const useStyles = themedStyles((colors) => ({
+  receipt: { paddingTop: space.xs },
+  ring: { borderRadius: radius.pill, borderWidth: size.stroke, borderColor: colors.surface },
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   top: { padding: space.lg },
   rest: { padding: space.lg },

@@ -28,10 +28,11 @@ export const printer: Printer = {
   },
 
   async share(slip) {
-    const pdf = new File((await printToFileAsync(optionsFor(slip))).uri);
-    const data = await pdf.bytes();
-    pdf.delete();
-    await saveFile({ fileName: `${slip.name}.pdf`, mimeType: 'application/pdf', data });
+    const data = await printToFileAsync(optionsFor(slip));
+    // The printer's own file would outlive a sign-out.
+    await saveFile({ fileName: `${slip.name}.pdf`, mimeType: 'application/pdf', data }).finally(() =>
+      new File(data.uri).delete(),
+    );
   },
 
   clear: () => undefined,

@@ -81,8 +81,8 @@ export async function drawSlip({
       ${factsOf(document, me.orgId, clock.zone).map(({ label, value }) => fact(label, value))}
       ${files && fact(t('slip.attachments'), files, true)}
     </dl>
+    <p class="imprint">${t('slip.printed', printed)} ${t('history.zone', { zone: clock.zone })}<br>${link}</p>
     ${steps.length > 0 && history}
-    <footer>${t('slip.printed', printed)} ${t('history.zone', { zone: clock.zone })}<br>${link}</footer>
   </div>`;
   return { name: `${document.refNo}-slip`, markup: page.text };
 }

@@ -14,10 +14,10 @@ h1 { font-size: 20pt; line-height: 1.3; }
 figure { width: 34mm; text-align: center; }
 svg { display: block; }
 dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 3mm 6mm; padding: 4mm 0; }
-dt, small, figcaption, footer { color: ${textSecondary}; font-size: 8pt; }
+dt, small, figcaption, .imprint { color: ${textSecondary}; font-size: 8pt; }
 dd { font-weight: 600; }
 .whole { grid-column: 1 / -1; }
-h2 { padding: 2mm 0; font-size: 12pt; break-after: avoid; }
+h2 { padding: 4mm 0 1mm; font-size: 12pt; break-after: avoid; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font: inherit; color: inherit; }
 th { border-bottom: 1pt solid ${controlBorder}; font-size: 8pt; text-align: left; }
 th:first-child { width: 17%; }
@@ -28,7 +28,6 @@ tr.long { break-inside: auto; }
 .hand-off b { color: ${info}; }
 .leg + .leg { margin-top: 1mm; }
 .slip .note { margin-top: 1mm; padding-left: 2mm; border-left: 1.5pt solid ${border}; white-space: pre-wrap; }
-footer { padding-top: 4mm; break-inside: avoid; }
 `;
 
 export const pageStyle = '@page { margin: 16mm; }';

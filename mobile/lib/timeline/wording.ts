@@ -75,7 +75,8 @@ export function legFacts({ step, stay }: Leg, { zone, now }: Clock): LegFact[] {
   }
   if (stay) {
     const duration = formatDuration((stay.until ? Date.parse(stay.until) : now) - Date.parse(stay.from));
-    facts.push({ kind: 'stay', text: t(stay.until ? 'step.had' : 'step.has', { duration }) });
+    const key = step.action === 'recall' ? 'step.hadBack' : stay.until ? 'step.had' : 'step.has';
+    facts.push({ kind: 'stay', text: t(key, { duration, name: step.fromName }) });
   }
   return facts;
 }

@@ -1,0 +1,1 @@
+export { default as SlipContent } from './slip-content';
