@@ -30,8 +30,10 @@ function todayIn(timeZone: string): string {
   return today;
 }
 
+export const useTimeZone = (): string => useSession((session) => session.organization?.timeZone ?? 'UTC');
+
 /** Today's date in the organization's zone, whatever the device's is. */
 export function useToday(): string {
-  const timeZone = useSession((session) => session.organization?.timeZone ?? 'UTC');
+  const timeZone = useTimeZone();
   return useSyncExternalStore(subscribe, () => todayIn(timeZone));
 }

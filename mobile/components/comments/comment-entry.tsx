@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Column, Row, Text } from '@/components/ui';
+import { useTimeZone } from '@/hooks/use-today';
 import { formatDateTime } from '@/lib/format/dates';
 
 interface EntryProps {
@@ -37,9 +38,10 @@ export function CommentEntry({ author, text, mark, footnote }: EntryProps): Reac
 
 export function ConfirmedComment({ comment }: { comment: Comment }): ReactElement {
   const { t } = useTranslation('documents');
+  const zone = useTimeZone();
   const time = (
     <Text variant="caption" color="textMuted">
-      {formatDateTime(comment.at)}
+      {formatDateTime(comment.at, zone)}
     </Text>
   );
   return (
@@ -47,7 +49,7 @@ export function ConfirmedComment({ comment }: { comment: Comment }): ReactElemen
       author={comment.authorName}
       text={comment.text}
       mark={time}
-      footnote={comment.actedAt && t('comments.writtenAt', { time: formatDateTime(comment.actedAt) })}
+      footnote={comment.actedAt && t('comments.writtenAt', { time: formatDateTime(comment.actedAt, zone) })}
     />
   );
 }

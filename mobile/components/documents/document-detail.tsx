@@ -8,6 +8,7 @@ import { Attachments } from '@/components/files/attachments';
 import { usePaneHeader } from '@/components/navigation/split-view';
 import { NotSentList } from '@/components/sync/not-sent-list';
 import { OfflineBanner } from '@/components/sync/offline-banner';
+import { SlipSheet } from '@/components/timeline/slip-sheet';
 import { Column, IconButton, Row, Screen, Text } from '@/components/ui';
 import { useMarkOpened } from '@/hooks/use-document';
 import { useLayout } from '@/hooks/use-layout';
@@ -115,6 +116,7 @@ export function DocumentDetail({ bundle, preview, pending }: LoadedDocument): Re
           onClose={() => setSheet(undefined)}
         />
       )}
+      {sheet === 'slip' && <SlipSheet bundle={bundle} onClose={() => setSheet(undefined)} />}
       {started && <ActionSheet {...started} onClose={closeSheet} />}
     </Screen>
   );

@@ -80,7 +80,7 @@ export function DocumentForm({
   return (
     <Screen {...header} footer={footer}>
       {draft.restored && (
-        <Banner tone="neutral" icon="history" message={t('form.restored')}>
+        <Banner tone="accent" icon="history" message={t('form.restored')}>
           <Button
             label={t('form.startOver')}
             variant="outline"

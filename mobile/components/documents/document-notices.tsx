@@ -5,6 +5,7 @@ import { PendingMark } from '@/components/sync/pending-mark';
 import { useActionName } from '@/components/sync/use-action-name';
 import { Banner, Card, Column, Row, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { useTimeZone } from '@/hooks/use-today';
 import { noticesOf, type Notice } from '@/lib/documents/notices';
 import { nameFor } from '@/lib/documents/people';
 import { formatDateTime } from '@/lib/format/dates';
@@ -39,11 +40,12 @@ interface DocumentNoticesProps {
 export function DocumentNotices({ bundle, pending }: DocumentNoticesProps): ReactElement | null {
   const { t } = useTranslation('documents');
   const me = useMe();
+  const zone = useTimeZone();
   const { access, state, needsReassignment } = bundle.document;
   const author = ({ fromUserId, fromName, fromOrgName, handOff }: StepView): string =>
     handOff === 'received' ? `${fromName}, ${fromOrgName}` : nameFor(me, fromUserId ?? undefined, fromName);
   const fallback = ({ kind, step }: Notice): string =>
-    kind === 'approved' ? formatDateTime(step.at) : t('notice.noReason');
+    kind === 'approved' ? formatDateTime(step.at, zone) : t('notice.noReason');
 
   const notices = [
     ...pending

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconDisc, Row, Text } from '@/components/ui';
+import { useTimeZone } from '@/hooks/use-today';
 import { whereItIs } from '@/lib/documents/people';
 import { formatDateTime } from '@/lib/format/dates';
 import { useMe } from '@/stores/session-store';
@@ -11,6 +12,7 @@ import { stateLooks } from './state-badge';
 export function LocationCard({ document }: { document: DocumentView }): ReactElement {
   const { t } = useTranslation('documents');
   const me = useMe();
+  const zone = useTimeZone();
   const since = earliest(document.holders.map((holder) => holder.since)) ?? document.movedAt;
   return (
     <Card>
@@ -21,7 +23,7 @@ export function LocationCard({ document }: { document: DocumentView }): ReactEle
           <Text variant="small" color="textMuted">
             {document.state === 'draft'
               ? t('detail.notRouted')
-              : t('detail.since', { time: formatDateTime(since) })}
+              : t('detail.since', { time: formatDateTime(since, zone) })}
           </Text>
         </Column>
         {document.access !== 'task' && (

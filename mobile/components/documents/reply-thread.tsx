@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenDetail } from '@/components/navigation/split-view';
 import { ListRow, RowGroup, Section } from '@/components/ui';
+import { useTimeZone } from '@/hooks/use-today';
 import { api } from '@/lib/api/client';
 import { threadAmong } from '@/lib/documents/thread';
 import { formatDay } from '@/lib/format/dates';
@@ -34,6 +35,7 @@ function useThread(document: DocumentView): DocumentRow[] {
 export function ReplyThread({ document }: { document: DocumentView }): ReactElement | null {
   const { t } = useTranslation('documents');
   const { orgId } = useMe();
+  const zone = useTimeZone();
   const open = useOpenDetail();
   const others = useThread(document).filter(({ id }) => id !== document.id);
   if (others.length === 0) return null;
@@ -45,7 +47,7 @@ export function ReplyThread({ document }: { document: DocumentView }): ReactElem
             key={row.id}
             icon={row.orgId === orgId ? 'call-made' : 'call-received'}
             title={row.title}
-            subtitle={[row.refNo, row.orgName, formatDay(row.createdAt)].join(' · ')}
+            subtitle={[row.refNo, row.orgName, formatDay(row.createdAt, zone)].join(' · ')}
             onPress={() => open(`/documents/${row.id}`)}
           >
             <StateBadge state={row.state} />

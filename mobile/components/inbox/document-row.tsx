@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { DocumentBadges } from '@/components/documents/document-badges';
 import { Icon, Row, Text } from '@/components/ui';
 import { size } from '@/constants/theme';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import { senderOf, whereItIs } from '@/lib/documents/people';
-import { formatAgo } from '@/lib/format/dates';
+import { formatDate, formatDay, formatTime } from '@/lib/format/dates';
 import { useMe } from '@/stores/session-store';
 import { InboxRow } from './inbox-row';
 
@@ -23,16 +24,20 @@ export const DocumentListRow = memo(function DocumentListRow({
   const { t } = useTranslation('documents');
   const me = useMe();
   const sender = sent ? undefined : senderOf(row, me);
-  const line = [sender && t('people.from', { name: sender }), whereItIs(row, me)].filter(Boolean).join(' · ');
+  const people = [...(sender ? [t('people.from', { name: sender })] : []), whereItIs(row, me)];
+  const zone = useTimeZone();
+  const today = useToday();
+  const at = (sent && row.sentAt) || row.movedAt;
+  const day = formatDay(at, zone);
   return (
     <InboxRow
       href={`/documents/${row.id}`}
       selected={selected}
       unread={row.unread}
       heading={row.refNo}
-      aside={formatAgo((sent && row.sentAt) || row.movedAt)}
+      aside={day === formatDate(today) ? formatTime(at, zone) : day}
       title={row.title}
-      lines={[line]}
+      lines={row.waiting ? [people.join(' · ')] : people}
     >
       <DocumentBadges document={row} />
       {row.attachmentCount > 0 && (

@@ -9,6 +9,7 @@ import type { InboxList } from '@/hooks/use-inbox-list';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { clearFilters } from '@/stores/inbox-store';
 import { syncNow } from '@/stores/sync-store';
+import { useOpenRowInPlace } from './use-open-row-in-place';
 
 interface OfTab {
   tab: InboxTab;
@@ -47,6 +48,8 @@ export function InboxRows<Row extends { id: string }>({
   ...ofTab
 }: InboxRowsProps<Row>): ReactElement {
   const [, , openId] = usePathname().split('/');
+  const listKey = JSON.stringify(ofTab);
+  const rows = useOpenRowInPlace(list.rows, ofTab.tab === 'documents' ? openId : undefined, listKey);
   const refreshControl = usePullToRefresh(syncNow);
   const footer = (
     <View>
@@ -57,8 +60,8 @@ export function InboxRows<Row extends { id: string }>({
   return (
     <FlatList
       // Another tab or filter is another list: it starts at its top, with one screenful drawn.
-      key={JSON.stringify(ofTab)}
-      data={list.rows}
+      key={listKey}
+      data={rows}
       keyExtractor={idOf}
       renderItem={({ item }) => renderRow(item, item.id === openId)}
       ListEmptyComponent={list.loading ? <Loader /> : <NoRows {...ofTab} />}

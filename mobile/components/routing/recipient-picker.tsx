@@ -1,5 +1,5 @@
 import { limits, type PartyType, type Recipient } from '@docflow/domain';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import {
@@ -19,6 +19,7 @@ import {
 import { space } from '@/constants/theme';
 import { useAttempt } from '@/hooks/use-attempt';
 import { usePagedList } from '@/hooks/use-paged-list';
+import { useSettled } from '@/hooks/use-settled';
 import { errorText } from '@/lib/api/error-text';
 import {
   fetchPartners,
@@ -30,7 +31,6 @@ import {
 } from '@/lib/documents/recipients';
 import { toast } from '@/stores/toast-store';
 
-const TYPING_PAUSE_MS = 150;
 const tabs = ['all', 'user', 'department', 'org'] as const;
 
 export interface Choice {
@@ -68,11 +68,7 @@ export function RecipientPicker({ chosen, onChange, onClose }: Choice & { onClos
   const { t } = useTranslation(['documents', 'common']);
   const [tab, setTab] = useState<PartyType | 'all'>('all');
   const [typed, setTyped] = useState('');
-  const [q, setQ] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const q = useSettled(typed.trim());
   const list = usePagedList<Recipient>('/recipients', { q, type: tab === 'all' ? undefined : tab });
   const [running, attempt] = useAttempt<'partners'>();
   const ids = new Set(chosen.map(({ toId }) => toId));

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Chip, Column, Field, IconButton, ListRow, Row, RowGroup } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { usePagedList } from '@/hooks/use-paged-list';
 import { withAdded, without, type Chosen } from '@/lib/documents/recipients';
 import { PartyDisc } from './party-disc';
@@ -17,20 +18,21 @@ function ChosenRow({ recipient, onChange }: { recipient: Chosen } & Pick<Choice,
   const setCopy = (copy: boolean): void =>
     onChange((chosen) => chosen.map((each) => (each.toId === toId ? { ...each, copy } : each)));
   return (
-    <ListRow
-      leading={<PartyDisc party={recipient} />}
-      title={name}
-      subtitle={(toType === 'user' && detail) || t(`route.kind.${toType}`)}
-      trailing={
-        <IconButton
-          icon="close"
-          label={t('route.remove', { name })}
-          onPress={() => onChange((chosen) => without(chosen, toId))}
-        />
-      }
-    >
+    <Column>
+      <ListRow
+        leading={<PartyDisc party={recipient} />}
+        title={name}
+        subtitle={(toType === 'user' && detail) || t(`route.kind.${toType}`)}
+        trailing={
+          <IconButton
+            icon="close"
+            label={t('route.remove', { name })}
+            onPress={() => onChange((chosen) => without(chosen, toId))}
+          />
+        }
+      />
       {toType !== 'org' && (
-        <Row wrap role="radiogroup" aria-label={name} style={styles.chips}>
+        <Row wrap role="radiogroup" aria-label={name} style={[styles.chips, styles.purposes]}>
           {[false, true].map((copy) => (
             <Chip
               key={String(copy)}
@@ -44,7 +46,7 @@ function ChosenRow({ recipient, onChange }: { recipient: Chosen } & Pick<Choice,
           ))}
         </Row>
       )}
-    </ListRow>
+    </Column>
   );
 }
 
@@ -101,4 +103,7 @@ export function RecipientsField({ chosen, onChange, error }: Choice & { error?: 
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+  purposes: { paddingHorizontal: space.lg, paddingBottom: space.sm, marginTop: -space.sm },
+});

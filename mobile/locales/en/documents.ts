@@ -25,6 +25,7 @@ export const documents = {
     more_other: '{{names}} and {{count}} others',
     with: 'With {{names}}',
     from: 'From {{name}}',
+    to: 'To {{name}}',
   },
   inbox: {
     title: 'Inbox',
