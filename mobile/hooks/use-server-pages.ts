@@ -3,8 +3,7 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { api } from '@/lib/api/client';
 import { remote } from '@/lib/sync/remote';
-
-const TYPING_PAUSE_MS = 250;
+import { useSettled } from './use-settled';
 
 interface Request {
   path: string;
@@ -31,11 +30,7 @@ export function useServerPages<Row extends { id: string }>({
   isLocal,
 }: Request): ServerPages<Row> {
   const wanted = JSON.stringify(params);
-  const [asked, setAsked] = useState(wanted);
-  useEffect(() => {
-    const timer = setTimeout(() => setAsked(wanted), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [wanted]);
+  const asked = useSettled(wanted);
 
   const settled = enabled && asked === wanted;
   const { data, isError, isFetching, isPlaceholderData, isFetchingNextPage, hasNextPage, fetchNextPage } =

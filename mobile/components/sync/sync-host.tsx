@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useInFront } from '@/hooks/use-in-front';
 import { i18n } from '@/lib/i18n';
 import { isWaiting, type QueuedAction } from '@/lib/sync/actions';
-import { keepWorkingUnattended } from '@/lib/sync/background';
+import { keepWorkingUnattended, RUNS_WHILE_HIDDEN } from '@/lib/sync/background';
 import { device } from '@/lib/sync/device';
 import { onNetworkChange } from '@/lib/sync/network-hints';
 import { toast } from '@/stores/toast-store';
@@ -22,11 +22,12 @@ function tellOfRefusals(actions: QueuedAction[], before: QueuedAction[]): void {
 export function SyncHost(): null {
   const inFront = useInFront();
   useEffect(() => {
-    device.setInFront(inFront);
-    const stopListening = onNetworkChange(() => device.setInFront(inFront));
+    const wake = (): void => device.setAwake(inFront || RUNS_WHILE_HIDDEN);
+    wake();
+    const stopListening = onNetworkChange(wake);
     return () => {
       stopListening();
-      device.setInFront(false);
+      device.setAwake(false);
     };
   }, [inFront]);
 

@@ -4,6 +4,8 @@ import { defineTask } from 'expo-task-manager';
 import { device } from './device';
 import { ignore } from './timing';
 
+export const RUNS_WHILE_HIDDEN = false;
+
 const TASK = 'docflow-sync';
 const EVERY_MINUTES = 15;
 

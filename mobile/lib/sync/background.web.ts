@@ -1,6 +1,9 @@
 import { updates } from './updates';
 import { ignore } from './timing';
 
+/** A hidden tab may be the one that waits on the server for a visible one. */
+export const RUNS_WHILE_HIDDEN = true;
+
 const CHECK_EVERY_MS = 60 * 60_000;
 
 /** A browser runs nothing once the app is closed, but a service worker lets it open with no connection. */

@@ -24,7 +24,7 @@ export class Device {
   private readonly door = new Mutex();
   private started: Promise<void> | undefined;
   private turn: AbortSignal | undefined;
-  private inFront = false;
+  private awake = false;
   private following: AbortController | undefined;
 
   readonly kept = {
@@ -66,11 +66,11 @@ export class Device {
     return (this.started ??= this.restore());
   }
 
-  /** In front, the app syncs at once and then follows the server's changes. */
-  setInFront(inFront: boolean): void {
-    this.inFront = inFront;
+  /** Awake, the app syncs at once and then follows the server's changes. */
+  setAwake(awake: boolean): void {
+    this.awake = awake;
     // The vault may have been locked when a background task started the app.
-    if (inFront && this.started && !this.account) void this.restore();
+    if (awake && this.started && !this.account) void this.restore();
     this.follow();
   }
 
@@ -85,8 +85,7 @@ export class Device {
       const { serverUrl } = this.stores.session.getState();
       const session = sessionFrom(serverUrl, reply, this.account?.credentials.session);
       await this.store(session);
-      if (this.account?.owner === sessionOwner(session)) this.account.credentials.session = session;
-      else await this.open(session, true);
+      await this.open(session, true);
     });
   }
 
@@ -105,8 +104,11 @@ export class Device {
       if (account !== this.account) return;
       const stays = endedBy === 'expired' ? { ...account.credentials.session, tokens: null } : undefined;
       this.close(endedBy);
+      // A tab that slept through a change of user must not sign the next one out.
+      const stored = await readSession(this.ports.vault).catch(ignore);
+      if (stored?.tokens && sessionOwner(stored) !== account.owner) return this.open(stored, false);
       await this.store(stays).catch(() => this.store(undefined));
-      await this.wipeAllBut(stays);
+      await this.wipeAllBut(stays, stays ? [] : [account.owner]);
     });
   }
 
@@ -121,7 +123,6 @@ export class Device {
       const { vault, storage } = this.ports;
       try {
         const session = await readSession(vault);
-        if (session?.tokens && sessionOwner(session) === this.owner()) return;
         if (session?.tokens) return await this.open(session, false);
         const [serverUrl] = await storage.read([SERVER_KEY]);
         if (serverUrl) this.stores.session.setState({ serverUrl });
@@ -134,6 +135,8 @@ export class Device {
   }
 
   private async open(session: StoredSession, justSignedIn: boolean): Promise<void> {
+    if (this.account?.owner === sessionOwner(session))
+      return void (this.account.credentials.session = session);
     if (this.account) this.close(null);
     await this.wipeAllBut(session);
     const account = new Account(session, this.around);
@@ -152,14 +155,14 @@ export class Device {
   }
 
   /** Also runs at every start, and so finishes a wipe that was cut short. It leaves every queue alone. */
-  private async wipeAllBut(session: StoredSession | undefined): Promise<void> {
+  private async wipeAllBut(session: StoredSession | undefined, known: string[] = []): Promise<void> {
     const { storage, tabs } = this.ports;
     const spared = session && sessionOwner(session);
     const find = async (): Promise<string[]> =>
       (await storage.keys()).filter((key) => ![undefined, spared].includes(wipeableOwner(key)));
     const wipe = async (): Promise<void> => {
       const keys = await find();
-      for (const owner of new Set(keys.map(wipeableOwner)))
+      for (const owner of new Set([...known, ...keys.map(wipeableOwner)]))
         await this.events.emit('wiped', owner as string).catch(ignore);
       if (keys.length > 0) await storage.remove(keys);
     };
@@ -169,7 +172,7 @@ export class Device {
   private follow(): void {
     this.following?.abort();
     const { account, turn } = this;
-    if (!account || !this.inFront) return;
+    if (!account || !this.awake) return;
     if (!turn || turn.aborted) return void account.engine.syncQuietly();
     this.following = childOf(turn);
     void followChanges(account, this.around, this.following.signal);

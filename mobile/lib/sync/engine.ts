@@ -17,6 +17,7 @@ interface Round {
 /** Replays the queue and pulls the changes, in one request a round, and tries again until that works. */
 export class Engine {
   private failures = 0;
+  private timeouts = 0;
   private nextTry: AbortController | undefined;
   private batchCharacters = MAX_BATCH_CHARACTERS;
   private startAfresh = false;
@@ -110,7 +111,9 @@ export class Engine {
     const saved = account.saveCache();
     if (outcomes.size > 0) await saved;
     await account.withRoom(() => queue.save()).catch(ignore);
-    if (outcomes.size > 0) this.around.ports.tabs.announce('changes');
+    account.show();
+    const hadNews = Object.keys(changes).some((part) => part !== 'cursor' && part !== 'more');
+    if (outcomes.size > 0 || (hadNews && this.around.leads())) this.around.ports.tabs.announce('changes');
     if (!changes.more && !account.signal.aborted)
       this.listeners = this.around.events.emit('synced').catch(ignore);
 
@@ -124,8 +127,9 @@ export class Engine {
     const { actions, characters } = nextBatch(account.queue.actions, this.batchCharacters);
     const afresh = this.startAfresh;
     const cursor = afresh ? null : account.stores.cache.getState().cursor;
-    // A slow link gets longer with each failure, and time to carry the batch.
-    const timeout = Math.min(120_000, 20_000 * (1 + this.failures) + characters / 8);
+    // A slow link gets time to carry the batch, and longer after each time-out.
+    const timeout = Math.min(120_000, 20_000 * (1 + this.timeouts) + characters / 8);
+    const began = account.clock.now().getTime();
     try {
       const { data } = await this.around.api.post<SyncResponse>(
         '/sync',
@@ -133,8 +137,10 @@ export class Engine {
         { account, signal: account.signal, timeout },
       );
       if (afresh) this.startAfresh = false;
+      if (!data.more) this.timeouts = 0;
       return data;
     } catch (error) {
+      if (account.clock.now().getTime() - began > timeout * 0.9) this.timeouts++;
       // A proxy may take less than the server does.
       if (error instanceof ApiError && error.status === 413) this.batchCharacters = characters / 2;
       throw error;

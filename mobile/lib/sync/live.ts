@@ -20,7 +20,7 @@ function caughtUp({ stores }: Account, signal: AbortSignal): Promise<void> {
   });
 }
 
-/** Syncs whenever the server says that something changed, and tells the other tabs, until `turn` ends. */
+/** Syncs whenever the server says that something changed, until `turn` ends. */
 export async function followChanges(
   account: Account,
   around: Surroundings,
@@ -45,7 +45,8 @@ export async function followChanges(
       await clock.sleep(100, signal);
       continue;
     }
-    around.ports.tabs.announce('changes');
+    // The other tabs hold no request of their own by which to notice an outage.
+    if (!answer) around.ports.tabs.announce('changes');
     // If the cursor has moved meanwhile, the next wait tells whether that sync brought the change.
     if (!answer || cache.cursor === cursor) await engine.syncQuietly();
     const { online, failing } = stores.status.getState();

@@ -41,9 +41,11 @@ export class Queue {
   }
 
   get actions(): QueuedAction[] {
-    return [...this.records.values()].flatMap((action) =>
-      this.unsaved.has(action.key) ? (this.unsaved.get(action.key) ?? []) : action,
-    );
+    return [...this.records.values()].flatMap((action) => {
+      const outcome = this.unsaved.get(action.key);
+      // Later actions may overtake one that is set aside only once no restart or other tab can send it again.
+      return outcome === undefined || outcome?.notSent?.retriable ? action : (outcome ?? []);
+    });
   }
 
   reload(): Promise<void> {

@@ -127,7 +127,7 @@ test("in front, a colleague's action and a deleted draft arrive with no refresh,
   const draft = await office.manager.draft();
   const { tablet, app } = await tabletOf(office.manager);
   tablet.speed = 100;
-  app.device.setInFront(true);
+  app.device.setAwake(true);
   const id = await office.clerk.issue(office.manager.id);
   await eventually(() => expect(app.bundle(id)).toBeDefined());
   tablet.network = noSignal;
@@ -145,7 +145,7 @@ test('behind a proxy that cuts waiting requests, changes still arrive and the ap
   tablet.network = on('/sync/wait', noSignal, Infinity);
   const online = new Set<boolean>();
   app.device.stores.status.subscribe((status) => online.add(status.online));
-  app.device.setInFront(true);
+  app.device.setAwake(true);
   const id = await office.clerk.issue(office.manager.id);
   await eventually(() => expect(app.bundle(id)).toBeDefined());
   expect([...online]).toEqual([true]);

@@ -17,11 +17,13 @@ export class Ledger {
   readonly byUser = new Map<string, Made[]>();
   readonly faults: Record<string, number> = {};
   private readonly statuses = new Map<string, Set<number>>();
-  size = 0;
+  private readonly unheard = new Set<string | undefined>();
+  attempts = 0;
+  queued = 0;
 
   add(userId: string, made: Made) {
     this.byUser.set(userId, [...(this.byUser.get(userId) ?? []), made]);
-    this.size++;
+    this.attempts++;
   }
 
   count(fault: string) {
@@ -31,6 +33,11 @@ export class Ledger {
   hear(results: SyncResult[]) {
     for (const { key, status } of results)
       this.statuses.set(key, (this.statuses.get(key) ?? new Set()).add(status));
+  }
+
+  /** A sign-in that ends halfway through a batch takes the results so far with it, refusals included. */
+  cutShort(actions: { key: string }[]) {
+    for (const { key } of actions) this.unheard.add(key);
   }
 
   /** The server keeps no refusals, so an action whose refusal was lost is judged anew when it comes again. */
@@ -45,8 +52,8 @@ export class Ledger {
   judge(userId: string, notSent: QueuedAction[], applied: Map<string, number[]>) {
     const refused = new Set(notSent.map(tokenOf));
     const violations: string[] = [];
-    let latest = 0;
-    for (const { token, key, turnedAway } of this.byUser.get(userId) ?? []) {
+    let next = Infinity;
+    for (const { token, key, turnedAway } of (this.byUser.get(userId) ?? []).toReversed()) {
       const places = applied.get(token) ?? [];
       const [place] = places;
       if (places.length > 1) violations.push(`applied twice: ${token}`);
@@ -55,8 +62,9 @@ export class Ledger {
       } else if (turnedAway) violations.push(`turned away, yet applied: ${token}`);
       else if (this.judgedTwice(key)) this.count('refusal lost, then accepted');
       else if (refused.has(token)) violations.push(`in Not sent, yet applied: ${token}`);
-      else if (place < latest) violations.push(`out of order: ${token}`);
-      else latest = place;
+      else if (place < next) next = place;
+      else if (this.unheard.has(key)) this.count('late, after a batch that was cut short');
+      else violations.push(`out of order: ${token}, answered ${[...(this.statuses.get(key ?? '') ?? [])]}`);
     }
     return violations;
   }

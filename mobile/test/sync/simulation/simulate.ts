@@ -29,10 +29,14 @@ async function comesTrue(check: () => boolean | Promise<boolean>, patienceMs: nu
   return true;
 }
 
-function differences(app: App, fresh: Awaited<ReturnType<typeof freshContent>>) {
-  const flatten = ({ bundles, ...rest }: typeof fresh): Record<string, unknown> => ({ ...bundles, ...rest });
-  const [has, should] = [flatten(contentOf(app)), flatten(fresh)];
-  return Object.keys({ ...has, ...should }).filter((name) => !isDeepStrictEqual(has[name], should[name]));
+/** Where two values differ, as paths with both sides. */
+function differences(has: unknown, should: unknown, path = ''): string[] {
+  if (isDeepStrictEqual(has, should)) return [];
+  if (!(has instanceof Object && should instanceof Object))
+    return [`${path}: ${JSON.stringify(has)?.slice(0, 80)}, not ${JSON.stringify(should)?.slice(0, 80)}`];
+  return Object.keys({ ...has, ...should }).flatMap((key) =>
+    differences(Reflect.get(has, key), Reflect.get(should, key), `${path}/${key}`),
+  );
 }
 
 async function storm(server: TestServer, { seed, actions, planted }: Run, ledger: Ledger, desks: Desk[]) {
@@ -42,11 +46,11 @@ async function storm(server: TestServer, { seed, actions, planted }: Run, ledger
   desks.push(
     ...world.desks.map((desk) => new Desk({ ...desk, dice: dice.fork(), ledger, planted: between })),
   );
-  const busy = () => ledger.size < actions;
+  const busy = () => ledger.queued < actions;
   const elsewhere = async () => {
     for (let events = 0, idle = 0; busy(); await setTimeout(5)) {
       // Devices with nothing left to act on would otherwise wait for ever.
-      if (events > 10 + ledger.size / ACTIONS_AN_EVENT && idle++ < 200) continue;
+      if (events > 10 + ledger.queued / ACTIONS_AN_EVENT && idle++ < 200) continue;
       [events, idle] = [events + 1, 0];
       const expires = dice.chance(0.1);
       if (expires) ledger.count('expired tokens');
@@ -88,10 +92,11 @@ async function settle(server: TestServer, desks: Desk[], ledger: Ledger, patienc
     let differing: string[] = [];
     const same = await holds(desk, person, async (apps) => {
       const fresh = await freshContent(person);
-      differing = apps.flatMap((app) => differences(app, fresh));
+      differing = apps.flatMap((app) => differences(contentOf(app), fresh));
       return differing.length === 0;
     });
-    if (!same) violations.push(`differs from a fresh sync: ${person.email} in ${differing.join(', ')}`);
+    if (!same)
+      violations.push(`differs from a fresh sync: ${person.email} at ${differing.slice(0, 3).join('; ')}`);
     const app = await desk.sitDown(person);
     await app.account.queue.reload();
     const refused = app.account.queue.actions;
@@ -102,10 +107,10 @@ async function settle(server: TestServer, desks: Desk[], ledger: Ledger, patienc
   return {
     violations,
     counts: {
-      actions: made.length,
+      actions: made.filter(({ key, token }) => key ?? applied.has(token)).length,
       applied: made.filter(({ token }) => applied.has(token)).length,
       'in Not sent': notSent,
-      'never shown as pending': made.filter(({ key, token }) => !key && !applied.has(token)).length,
+      'attempts that were not stored': made.filter(({ key, token }) => !key && !applied.has(token)).length,
     },
   };
 }

@@ -25,7 +25,7 @@ export const installWitness = (databaseUrl: string) =>
      begin
        if (select last_value from calm) > 1 then return null; end if;
        if strpos(new.data ->> 'text', '${POISON}') > 0 then raise 'a fault in the server'; end if;
-       if strpos(new.data ->> 'text', '${SLOW}') > 0 then perform pg_sleep(0.1); end if;
+       if strpos(new.data ->> 'text', '${SLOW}') > 0 then perform pg_sleep(0.05); end if;
        return null;
      end $$;
      create sequence calm;

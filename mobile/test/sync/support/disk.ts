@@ -18,7 +18,8 @@ export class Disk {
   write(key: string, value: string) {
     const growth = value.length - (this.values.get(key)?.length ?? 0);
     if (Buffer.byteLength(value) > this.valueLimit) throw new Error('Row too big to fit into CursorWindow');
-    if (growth > 0 && this.used + growth > this.totalLimit) throw new Error('database or disk is full');
+    if (growth > 0 && this.totalLimit < Infinity && this.used + growth > this.totalLimit)
+      throw new Error('database or disk is full');
     this.values.set(key, value);
   }
 

@@ -1,19 +1,18 @@
 // The server tests' offices, with people who stay signed in however far a test moves the clock.
 import type { DocumentBundle } from '@docflow/domain';
-import { clientOf, comment, createOrganization, draft, route } from '../../../../server/test/support/office';
+import { comment, createOrganization, draft, renew, route } from '../../../../server/test/support/office';
 import type { Organization, Person as Member } from '../../../../server/test/support/office';
 
 export { link, PASSWORD } from '../../../../server/test/support/office';
 
 /** A colleague at a desk, whose connection never fails. */
 export function atDesk(member: Member) {
-  const { email, password, url } = member;
   const client: Member = {
     ...member,
     async send(...call) {
       const reply = await member.send(...call);
       if (reply.status !== 401) return reply;
-      member.token = (await clientOf(url).post('/auth/login', { email, password })).accessToken;
+      await renew(member);
       return member.send(...call);
     },
   };

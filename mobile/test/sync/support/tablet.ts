@@ -174,9 +174,9 @@ export class App {
       adapter: (call) =>
         this.during(call.signal as AbortSignal | undefined, (signal) => {
           tablet.calls.push(call);
-          // The app must see its own call in the outcome, not the copy that was sent.
+          // A request that has left is served whatever becomes of its app, which sees its own call in the outcome.
           return tablet.network(call, (sent = call) =>
-            http({ ...sent, signal, proxy: false }).then(
+            http({ ...sent, signal: sent.url === '/sync/wait' ? signal : undefined, proxy: false }).then(
               (response) => ({ ...response, config: call }),
               (error) => Promise.reject(Object.assign(error, { config: call })),
             ),
