@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, instant, textField } from '../basics/fields';
+import { filter, idField, instant, searchQuery, textField } from '../basics/fields';
 import { limits } from '../basics/limits';
 import { cleanText, countCodePoints, isStorable } from '../basics/text';
 
@@ -80,6 +80,14 @@ export const invitationInput = z
 export const userInput = z
   .object({ active: z.boolean(), role: roleField, departmentId: departmentField })
   .partial();
+
+export const userQuery = searchQuery.extend({
+  departmentId: filter(idField()),
+  active: filter(z.enum(['true', 'false'], 'active must be true or false')),
+});
+
+export const signUpRuleSchema = z.object({ codeRequired: z.boolean() });
+export type SignUpRule = z.infer<typeof signUpRuleSchema>;
 
 export const invitationSchema = z
   .object({

@@ -5,6 +5,9 @@ import { getDashboard } from '../dashboard/get-dashboard';
 import { documentEndpoints } from '../documents';
 import { listInbox } from '../inbox/list-inbox';
 import { notificationEndpoints } from '../notifications';
+import { organizationEndpoints } from '../organizations';
+import { partnerEndpoints } from '../partners';
+import { peopleEndpoints } from '../people';
 import { listRegister } from '../register/list-register';
 import { syncWith } from '../sync/sync';
 import { waitForChanges } from '../sync/wait';
@@ -16,6 +19,9 @@ const calls: Endpoint[] = [
   checkHealth,
   describeApi,
   ...accountEndpoints,
+  ...organizationEndpoints,
+  ...peopleEndpoints,
+  ...partnerEndpoints,
   ...documentEndpoints,
   ...attachmentEndpoints,
   ...commentEndpoints,

@@ -30,6 +30,7 @@ export interface Tables {
     id: string;
     org_id: string;
     name: string;
+    name_key: string;
     search_text: string;
     created_at: string;
     deleted_at: string | null;
@@ -52,6 +53,18 @@ export interface Tables {
   };
   members: { audience: string; user_id: string };
   sessions: { id: string; user_id: string; generation: Generated<number>; created_at: string };
+  invitations: {
+    id: string;
+    org_id: string;
+    email: string;
+    role: Role;
+    department_id: string | null;
+    code_hash: string;
+    expires_at: string;
+  };
+  reset_codes: { user_id: string; code_hash: string; expires_at: string };
+  sign_up_codes: { code_hash: string; expires_at: string };
+  tallies: { key: string; count: number; expires_at: string };
   partner_links: {
     id: string;
     from_org_id: string;

@@ -17,11 +17,12 @@ create table departments (
   id id primary key,
   org_id id not null references organizations,
   name text not null,
+  name_key text collate "C" not null,
   search_text text collate "C" not null,
   created_at timestamptz not null,
   deleted_at timestamptz
 );
-create index on departments (org_id);
+create unique index department_names on departments (org_id, name_key) where deleted_at is null;
 
 create table users (
   id id primary key,
@@ -39,7 +40,7 @@ create table users (
   former jsonb not null default '{}',
   created_at timestamptz not null
 );
-create index on users (org_id, search_text);
+create index on users (org_id);
 create index on users (department_id);
 
 -- The active people behind each audience: a user, a department or a registry.
@@ -60,6 +61,29 @@ create table sessions (
   created_at timestamptz not null
 );
 create index on sessions (user_id);
+
+create table invitations (
+  id id primary key,
+  org_id id not null references organizations,
+  email text collate "C" not null,
+  role text not null,
+  department_id id references departments,
+  code_hash text not null unique,
+  expires_at timestamptz not null,
+  unique (org_id, email)
+);
+create index on invitations (department_id);
+
+create table reset_codes (
+  user_id id primary key references users on delete cascade,
+  code_hash text not null unique,
+  expires_at timestamptz not null
+);
+
+create table sign_up_codes (code_hash text primary key, expires_at timestamptz not null);
+
+-- How often something limited has happened in its current window.
+create table tallies (key text collate "C" primary key, count integer not null, expires_at timestamptz not null);
 
 create table partner_links (
   id id primary key,
@@ -84,4 +108,11 @@ create table audit_log (
   at timestamptz not null
 );
 create index on audit_log (org_id, seq);
+
+create function refuse_audit_change() returns trigger language plpgsql as $$
+begin
+  raise exception 'The audit log is append-only';
+end $$;
+create trigger append_only before update or delete or truncate on audit_log
+  for each statement execute function refuse_audit_change();
 `;
