@@ -1,8 +1,12 @@
+import { may } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui';
+import { DashboardScreen } from '@/components/dashboard/dashboard-screen';
+import { Allowed } from '@/components/navigation/allowed';
 
 export default function DashboardRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.dashboard')} />;
+  return (
+    <Allowed if={may.seeDashboard}>
+      <DashboardScreen />
+    </Allowed>
+  );
 }

@@ -1,8 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/ui';
-
-export default function NotificationsRoute(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('navigation.notifications')} />;
-}
+export { NotificationList as default } from '@/components/notifications/notification-list';

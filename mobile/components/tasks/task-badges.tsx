@@ -1,7 +1,10 @@
-import { isTaskOverdue, type TaskRow, type TaskState } from '@docflow/domain';
+import { isTaskOverdue, unfinishedTaskStates, type TaskRow, type TaskState } from '@docflow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Row } from '@/components/ui';
+import { DueBadge } from '@/components/documents/due-badge';
+import { PriorityBadge } from '@/components/documents/priority-badge';
+import { PendingMark } from '@/components/sync/pending-mark';
+import { Badge } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useToday } from '@/hooks/use-today';
 
@@ -12,14 +15,23 @@ const tones: Record<TaskState, Tone> = {
   cancelled: 'neutral',
 };
 
+export function TaskStateBadge({ state }: { state: TaskState }): ReactElement {
+  const { t } = useTranslation('tasks');
+  return <Badge label={t(`state.${state}`)} tone={tones[state]} />;
+}
+
+/** Whatever calls for attention, to go inside a wrapping row. */
 export function TaskBadges({ task }: { task: TaskRow }): ReactElement {
-  const { t } = useTranslation(['tasks', 'common']);
+  const { t } = useTranslation('tasks');
   const today = useToday();
   return (
-    <Row wrap gap="xs">
-      <Badge label={t(`state.${task.state}`)} tone={tones[task.state]} />
-      {isTaskOverdue(task, today) && <Badge label={t('common:overdue')} tone="danger" icon="alarm" />}
+    <>
       {task.needsReassignment && <Badge label={t('needsReassignment')} tone="warning" icon="person-off" />}
-    </Row>
+      {unfinishedTaskStates.includes(task.state) && (
+        <DueBadge date={task.dueDate} overdue={isTaskOverdue(task, today)} />
+      )}
+      <PriorityBadge priority={task.priority} />
+      <PendingMark subjectId={task.id} />
+    </>
   );
 }

@@ -1,23 +1,23 @@
 import type { TaskRow } from '@docflow/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenDetail } from '@/components/navigation/split-view';
-import { ListRow } from '@/components/ui';
+import { InboxRow } from '@/components/inbox/inbox-row';
 import { useMe } from '@/stores/session-store';
-import { TaskBadges } from './task-badges';
+import { TaskBadges, TaskStateBadge } from './task-badges';
 
-export function TaskListRow({ task, selected }: { task: TaskRow; selected: boolean }): ReactElement {
-  const { t } = useTranslation('tasks');
-  const open = useOpenDetail();
-  const mine = useMe().id === task.assigneeId;
-  return (
-    <ListRow
-      title={task.title}
-      subtitle={mine ? t('row.from', { name: task.assignerName }) : t('row.to', { name: task.assigneeName })}
-      selected={selected}
-      onPress={() => open(`/tasks/${task.id}`)}
-    >
-      <TaskBadges task={task} />
-    </ListRow>
-  );
+interface TaskListRowProps {
+  task: TaskRow;
+  selected: boolean;
 }
+
+export const TaskListRow = memo(function TaskListRow({ task, selected }: TaskListRowProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const mine = useMe().id === task.assigneeId;
+  const person = mine ? t('row.from', { name: task.assignerName }) : t('row.to', { name: task.assigneeName });
+  return (
+    <InboxRow href={`/tasks/${task.id}`} selected={selected} title={task.title} lines={[person]}>
+      <TaskStateBadge state={task.state} />
+      <TaskBadges task={task} />
+    </InboxRow>
+  );
+});

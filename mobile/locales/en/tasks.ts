@@ -2,7 +2,7 @@ export const tasks = {
   task: 'Task',
   state: { open: 'Open', in_progress: 'In progress', done: 'Done', cancelled: 'Cancelled' },
   needsReassignment: 'Needs reassignment',
-  row: { from: 'From {{name}}', to: 'To {{name}}', due: 'Due {{date}}' },
+  row: { from: 'From {{name}}', to: 'To {{name}}' },
   field: {
     title: 'Title',
     description: 'Description',
@@ -35,7 +35,8 @@ export const tasks = {
     cancelled: 'Task cancelled',
     waiting: '“{{state}}” is saved on this device and waits to be sent.',
     inactive: '{{name}} has been deactivated.',
-    openDocument: 'Open the linked document',
+    documentClosed: 'You do not have access to it.',
+    notes: 'Progress notes and comments',
     gone: 'This task is not available',
     goneMessage: 'It may have been reassigned, or the link may be wrong.',
     notOnDevice: 'This task is not on this device',
