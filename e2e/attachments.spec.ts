@@ -48,16 +48,14 @@ async function view(page: Page, name: string) {
 const drawnPage = (page: Page, text: string) => page.locator('canvas', { hasText: text });
 
 const storedFiles = (page: Page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('docflow-files');
-        opening.onsuccess = () => {
-          const counting = opening.result.transaction('files').objectStore('files').count();
-          counting.onsuccess = () => resolve(counting.result);
-        };
-      }),
-  );
+  page.evaluate(async () => {
+    // Opening it before the app has would create it empty.
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'docflow-files')) return undefined;
+    const result = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('docflow-files'));
+    return result(database.transaction('files').objectStore('files').count());
+  });
 
 test('Acceptance 11: attachment limit', async ({ desk, openAs }) => {
   const page = await openAs(desk.clerk);
@@ -145,7 +143,7 @@ test('the viewer draws only the pages in view of a long 25 MB PDF, and zooms', a
   const filler = 'x'.repeat(80);
   const pages = Array.from({ length: 300 }, (_, index) => [
     `Chapter ${index + 1}.`,
-    ...Array(790).fill(filler),
+    ...Array(760).fill(filler),
   ]);
   await desk.attach('report.pdf', samplePdf(pages));
   const page = await openAs(desk.clerk);

@@ -1,3 +1,4 @@
+import '@/index';
 import { join } from 'node:path';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
