@@ -40,7 +40,7 @@ test("the Timeline says who has it, how late it is and how long each holder had 
 
   const page = await openAs(clerk, { timezoneId: 'America/Lima' });
   await openTimeline(page, letter);
-  await expect(whereabouts(page)).toContainText(/Now with\s*Finance\s*Since .* · 3 days/);
+  await expect(whereabouts(page)).toContainText(/Now with\s*Finance\s*Since .* · 3\sdays/);
   await expect(whereabouts(page)).toContainText('2 days late');
   await expect(entry(page, `${manager.name} approved it`)).toContainText('Made offline');
   const first = entry(page, `${clerk.name} routed it to ${manager.name}`);

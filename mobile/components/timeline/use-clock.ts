@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { Clock } from '@/lib/timeline/wording';
-import { useSession } from '@/stores/session-store';
+import { useTimeZone } from '@/hooks/use-today';
 
 const MINUTE = 60_000;
 
 /** The organization's zone, and a present that moves once a minute. */
 export function useClock(): Clock {
-  const zone = useSession((session) => session.organization?.timeZone ?? 'UTC');
+  const zone = useTimeZone();
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), MINUTE);
