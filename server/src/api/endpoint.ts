@@ -89,6 +89,8 @@ interface CommandDeclaration<
 > extends Declaration<Access, Input, Reply> {
   /** `people` for a change to users, departments or links; it waits for other writes, and they for it. */
   lock?: Lock;
+  /** The record that it changes, where that is named in the body instead of the path. */
+  subject?: (body: unknown) => string | undefined;
   /** Whether a device may send it, with this body, through its queue. */
   queueable?: (body: unknown) => boolean;
   /** For a multipart body: reads it before the transaction. On a repeat, `run` is not called. */

@@ -62,9 +62,10 @@ async function repeat(endpoint: Command, context: Context<Account>, id: string |
 /** Runs a write exactly once per key, whether it comes directly or through a device's queue. */
 export function runCommand(services: Services, endpoint: Command, request: CommandRequest): Promise<unknown> {
   const { userId, key } = request;
-  const turn = key === undefined ? undefined : `${userId} ${key}`;
-  return transact(services, { lock: endpoint.lock, turn }, async (transaction) => {
-    const { db, outbox, now } = transaction;
+  const subject = request.id ?? endpoint.subject?.(request.raw);
+  const turns = [key && `${userId} ${key}`, subject].filter((name) => name !== undefined);
+  return transact(services, { lock: endpoint.lock, turns }, async (transaction) => {
+    const { db, outbox, now, takeTurn } = transaction;
     // Read again behind the lock: a deactivation or a move may have committed since the token was checked.
     const { account, extra } = await loadAccount<{ tick: number; kept: Kept | null }>(
       db,
@@ -81,7 +82,7 @@ export function runCommand(services: Services, endpoint: Command, request: Comma
       return repeat(endpoint, call, extra.kept.recordId);
     }
 
-    const reply = await endpoint.run({ ...call, outbox, tick: extra.tick });
+    const reply = await endpoint.run({ ...call, outbox, takeTurn, tick: extra.tick });
     if (key !== undefined) {
       const recordId = (reply as { id?: string } | undefined)?.id ?? null;
       outbox.defer(sql`insert into idempotency_keys (user_id, key, fingerprint, record_id, at)

@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { createHash } from 'node:crypto';
+import { CompiledQuery, sql } from 'kysely';
 import type { Db } from '../db/connect';
 import { Outbox } from './outbox';
 import type { Services } from './services';
@@ -13,6 +14,8 @@ export interface Transaction {
   db: Db;
   outbox: Outbox;
   now: Date;
+  /** Waits for other writes that have taken this name, such as a document's id, and keeps it until the commit. */
+  takeTurn(name: string): Promise<void>;
 }
 
 export interface Write extends Transaction {
@@ -22,24 +25,39 @@ export interface Write extends Transaction {
 
 export const nextTick = sql<number>`nextval('ticks')`;
 
-/** Runs one write. `turn` names something that concurrent calls must take turns on, such as a key. */
+const takingTurn = (name: string): string =>
+  `pg_advisory_xact_lock(${createHash('sha256').update(name).digest().readIntBE(0, 6)})`;
+
+/** Runs one write. `turns` are taken in the round trip that begins it. */
 export async function transact<Result>(
   services: Services,
-  options: { lock?: Lock | undefined; turn?: string | undefined },
+  { lock, turns = [] }: { lock?: Lock | undefined; turns?: string[] },
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const outbox = new Outbox();
-  const result = await services.db.transaction().execute(async (db) => {
-    const lock = sql.raw(
-      options.lock === 'people' ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared',
-    );
-    await sql`select ${lock}(1, 1), pg_advisory_xact_lock(hashtextextended(${options.turn ?? null}, 0))`.execute(
-      db,
-    );
-    const now = services.clock();
-    const value = await work({ db, outbox, now });
-    await outbox.flush(db, now);
-    return value;
+  const taken = new Set(turns);
+  const locks = [
+    `pg_advisory_xact_lock${lock === 'people' ? '' : '_shared'}(1, 1)`,
+    ...turns.map(takingTurn),
+  ];
+  const result = await services.db.connection().execute(async (db) => {
+    const run = (text: string): Promise<unknown> => db.executeQuery(CompiledQuery.raw(text));
+    const takeTurn = async (name: string): Promise<void> => {
+      if (lock !== 'people' && !taken.has(name)) await run(`select ${takingTurn(name)}`);
+      taken.add(name);
+    };
+    try {
+      await run(`begin isolation level read committed; select ${locks.join()}`);
+      const now = services.clock();
+      const value = await work({ db, outbox, now, takeTurn });
+      await outbox.flush(db, now);
+      await run('commit');
+      return value;
+    } catch (error) {
+      // A connection too broken to roll back is dropped by the pool, and the first error says why.
+      await run('rollback').catch(() => {});
+      throw error;
+    }
   });
   services.wakeUps.announce(outbox.audiences());
   for (const step of outbox.afterCommit) await step();

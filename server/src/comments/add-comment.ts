@@ -63,6 +63,7 @@ export const addComment = command({
   namesRecord: true,
   input: commentInput,
   reply: commentSchema,
+  subject: (body) => commentParent.safeParse(body).data?.parentId,
   queueable: () => true,
   run(call) {
     const { parentType, parentId } = parseInput(commentParent, call.raw ?? {});

@@ -1,4 +1,4 @@
-import { dashboardSchema, forbidden, may, pendingStates, type Dashboard } from '@docflow/domain';
+import { dashboardSchema, forbidden, may, type Dashboard } from '@docflow/domain';
 import { sql } from 'kysely';
 import { query } from '../api/endpoint';
 import { isOverseen, isUnfinished } from '../tasks/list-tasks';
@@ -31,8 +31,8 @@ export const getDashboard = query({
       sql<Dashboard['pendingByDepartment'][number]>`
         with held as (
           select coalesce(u.department_id, a.audience) as department_id, count(distinct a.document_id)
-          from custodies c join access a using (document_id, org_id) left join users u on u.id = a.audience
-          where c.org_id = ${actor.orgId} and c.state = any(${pendingStates}) and a.waiting group by 1)
+          from access a left join users u on u.id = a.audience and u.org_id = ${actor.orgId}
+          where a.org_id = ${actor.orgId} and a.pending group by 1)
         select d.id as "departmentId", d.name, coalesce(count, 0) as count
         from departments d left join held on held.department_id = d.id
         where d.org_id = ${actor.orgId} and d.deleted_at is null order by 3 desc, d.search_text, d.id`.execute(

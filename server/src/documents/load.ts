@@ -2,6 +2,7 @@ import { notFound, viewDocument, type DocumentRecord, type DocumentView, type Vi
 import { sql } from 'kysely';
 import type { Account } from '../accounts/account';
 import type { Context } from '../api/endpoint';
+import type { Transaction } from '../api/transaction';
 import type { Db } from '../db/connect';
 import type { Statement } from '../db/statements';
 import { readingAudiences } from '../sync/feed';
@@ -25,14 +26,16 @@ async function load(db: Db, ids: string[], userId: string, orgId: string | null)
   return rows.filter((row) => row.facts).map(({ readRevision, ...record }) => ({ record, readRevision }));
 }
 
+type Locking = Transaction & { actor: { id: string } };
+
 /** Locks documents and reads them whole. The lock comes first, so that the read sees the last write to each. */
-export async function lockDocuments(db: Db, ids: string[], userId: string): Promise<Loaded[]> {
-  await sql`select from documents where id = any(${ids}) order by id for no key update`.execute(db);
-  return load(db, ids, userId, null);
+export async function lockDocuments({ db, actor, takeTurn }: Locking, ids: string[]): Promise<Loaded[]> {
+  for (const id of ids) await takeTurn(id);
+  return load(db, ids, actor.id, null);
 }
 
-export async function lockDocument({ db, actor }: Context, id: string): Promise<Loaded> {
-  const [loaded] = await lockDocuments(db, [id], actor.id);
+export async function lockDocument(write: Locking, id: string): Promise<Loaded> {
+  const [loaded] = await lockDocuments(write, [id]);
   if (!loaded) throw notFound();
   return loaded;
 }

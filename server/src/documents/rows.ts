@@ -1,18 +1,21 @@
 // Turns a concluded change into the rows that differ from what is stored.
+import { isDeepStrictEqual } from 'node:util';
 import {
   documentSearchText,
   NO_DEADLINE,
+  pendingStates,
   toOrgOf,
-  type Access,
   type Change,
   type Effect,
   type Projection,
 } from '@docflow/domain';
 import { recencyRank, watchedRank } from '../inbox/refresh';
+import { gramsOf } from '../inbox/search';
 
 const tables = [
   'documents',
   'custodies',
+  'searchable',
   'steps',
   'files',
   'lostFiles',
@@ -59,41 +62,56 @@ export function addRecordRows(rows: Rows, { before, record, moment, readRevision
   }
 }
 
-/** Returns whether anyone's Documents tab is affected. */
-export function addCustodyRows(rows: Rows, change: Change, { custody, before, after }: Effect): boolean {
-  const document_id = change.record.facts.id;
-  const org_id = custody.orgId;
-  if (!change.before?.custodies.includes(custody) || after?.dueOn !== before?.dueOn) {
-    rows.custodies.push({
-      document_id,
-      org_id,
-      data: custody,
-      ...(after && {
-        summary: JSON.stringify(after.summary),
-        state: after.summary.state,
-        priority: after.summary.priority,
-        rank: rankOf(after),
-        search_text: documentSearchText(after.summary),
-        register_at: after.register?.at,
-        register_number: after.summary.refNo,
-        register_direction: after.register?.direction,
-        register_party: after.register?.party,
-      }),
-    });
-  }
+function custodyRow({ custody, after }: Effect): object {
+  if (!after) return { data: custody };
+  const { summary, register } = after;
+  return {
+    data: custody,
+    summary: JSON.stringify(summary),
+    state: summary.state,
+    priority: summary.priority,
+    rank: rankOf(after),
+    search_text: documentSearchText(summary),
+    register_at: register?.at,
+    register_number: summary.refNo,
+    register_direction: register?.direction,
+    register_party: register?.party,
+  };
+}
 
-  const rowOf = ({ audience, since, taskOnly, waiting, revision, dueOn }: Access): object => ({
-    ...{ document_id, audience, org_id, since, task_only: taskOnly, waiting, revision },
-    due: waiting ? (dueOn ?? NO_DEADLINE) : null,
-  });
-  const stored = new Map(before?.access.map((entry) => [entry.audience, JSON.stringify(rowOf(entry))]));
+function accessRows(projection: Projection | null): Map<string, object> {
+  const isPending = projection !== null && pendingStates.includes(projection.summary.state);
+  return new Map(
+    projection?.access.map(({ audience, since, taskOnly, waiting, revision, dueOn }) => {
+      const due = waiting ? (dueOn ?? NO_DEADLINE) : null;
+      return [
+        audience,
+        { since, task_only: taskOnly, waiting, pending: waiting && isPending, revision, due },
+      ];
+    }),
+  );
+}
+
+/** Returns whether anyone's Documents tab is affected. */
+export function addCustodyRows(rows: Rows, change: Change, effect: Effect): boolean {
+  const { custody, before, after } = effect;
+  const key = { document_id: change.record.facts.id, org_id: custody.orgId };
+  if (!change.before?.custodies.includes(custody) || after?.dueOn !== before?.dueOn)
+    rows.custodies.push({ ...key, ...custodyRow(effect) });
+
+  const [searchedBefore, text] = [before, after].map((seen) =>
+    seen ? documentSearchText(seen.summary) : '',
+  );
+  if (text !== searchedBefore)
+    rows.searchable.push({ ...key, text, grams: gramsOf(custody.orgId, text ?? '') });
+
+  const stored = accessRows(before);
   const count = rows.access.length;
-  for (const entry of after?.access ?? []) {
-    const row = rowOf(entry);
-    if (stored.get(entry.audience) !== JSON.stringify(row)) rows.access.push(row);
-    stored.delete(entry.audience);
+  for (const [audience, row] of accessRows(after)) {
+    if (!isDeepStrictEqual(stored.get(audience), row)) rows.access.push({ ...key, audience, ...row });
+    stored.delete(audience);
   }
-  for (const audience of stored.keys()) rows.lostAccess.push({ document_id, audience });
+  for (const audience of stored.keys()) rows.lostAccess.push({ ...key, audience });
   return (
     rows.access.length > count || stored.size > 0 || (before && rankOf(before)) !== (after && rankOf(after))
   );

@@ -5,6 +5,7 @@ import { keyAfter } from '../api/paging';
 import { listOwnTasks } from '../tasks/list-tasks';
 import { listSent, listWaiting } from './list-documents';
 import { documentPage } from './rows';
+import { findMatches } from './search';
 
 export const listInbox = query({
   method: 'GET',
@@ -15,7 +16,8 @@ export const listInbox = query({
   async run(call) {
     const input = call.input();
     if (input.tab === 'tasks') return listOwnTasks(call, input);
-    const listing = { ...input, after: keyAfter(input.cursor, /^\d[\w-]+$/) ?? '', limit: input.limit + 1 };
+    const after = keyAfter(input.cursor, /^\d[\w-]+$/) ?? '';
+    const listing = { ...input, after, limit: input.limit + 1, matches: await findMatches(call, input.q) };
     const rows = await (input.tab === 'sent' ? listSent : listWaiting)(call, listing);
     return documentPage(rows, input.limit, call.today);
   },

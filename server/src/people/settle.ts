@@ -37,9 +37,7 @@ async function changeHeldDocuments(
   );
   while (rows.length > 0) {
     const ids = rows.splice(0, DOCUMENTS_A_BATCH).map((row) => row.id);
-    const changes = (await lockDocuments(write.db, ids, write.actor.id)).map((loaded) =>
-      beginChange(write, loaded),
-    );
+    const changes = (await lockDocuments(write, ids)).map((loaded) => beginChange(write, loaded));
     changes.forEach(apply);
     await saveChanges(write, changes);
   }

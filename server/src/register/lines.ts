@@ -1,7 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import {
   dateIn,
-  foldText,
   registerLineOf,
   type DocumentSummary,
   type Page,
@@ -11,8 +10,8 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../api/endpoint';
 import { keyAfter, pageFrom } from '../api/paging';
-import { containing } from '../db/statements';
 import { canRead } from '../documents/load';
+import { findMatches } from '../inbox/search';
 
 interface Row extends Pick<RegisterLine, 'direction' | 'party' | 'readable'> {
   summary: string;
@@ -21,24 +20,25 @@ interface Row extends Pick<RegisterLine, 'direction' | 'party' | 'readable'> {
 }
 
 /** One page of the register, newest first. */
-export async function loadLines({ db, actor }: Context, query: RegisterQuery): Promise<Page<RegisterLine>> {
+export async function loadLines(context: Context, query: RegisterQuery): Promise<Page<RegisterLine>> {
+  const { db, actor } = context;
   const { year, direction, limit } = query;
   const { timeZone } = actor.org;
   const startOf = (startYear: number): Date => new Date(new TZDate(startYear, 0, 1, timeZone).getTime());
   const [time, number] = keyAfter(query.cursor, /^\d{1,14} [\w-]+$/)?.split(' ') ?? [];
-  const needle = foldText(query.q ?? '');
+  const matches = await findMatches(context, query.q);
   const conditions = [
     sql`org_id = ${actor.orgId} and register_at is not null`,
     year && sql`register_at >= ${startOf(year)} and register_at < ${startOf(year + 1)}`,
     direction && sql`register_direction = ${direction}`,
-    needle && sql`search_text like ${containing(needle)}`,
+    matches.condition,
     time && sql`(register_at, register_number) < (${new Date(Number(time))}, ${number})`,
   ];
   const { rows } = await sql<Row>`
     select summary, at, number, direction, party, ${canRead(actor, 'line.document_id')} as readable from (
       select document_id, summary, register_at as at, register_number as number,
         register_direction as direction, register_party as party
-      from custodies where ${sql.join(conditions.filter(Boolean), sql` and `)}
+      from ${matches.custodies} c where ${sql.join(conditions.filter(Boolean), sql` and `)}
       order by register_at desc, register_number desc limit ${limit + 1}
     ) line order by at desc, number desc`.execute(db);
   return pageFrom(

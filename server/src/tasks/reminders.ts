@@ -32,6 +32,6 @@ export async function sendReminders(services: Services): Promise<void> {
       and ${awaitsReminder}`.execute(services.db);
   while (rows.length > 0) {
     const batch = rows.splice(0, TASKS_A_WRITE);
-    await transact(services, { turn: 'reminders' }, (transaction) => remindOf(transaction, batch));
+    await transact(services, { turns: ['reminders'] }, (transaction) => remindOf(transaction, batch));
   }
 }

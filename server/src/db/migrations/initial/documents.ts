@@ -33,8 +33,19 @@ create table custodies (
   primary key (document_id, org_id)
 );
 create index on custodies (org_id, rank);
-create index on custodies (org_id, state);
+create index on custodies (org_id, state, rank);
 create index on custodies (org_id, register_at, register_number) where register_at is not null;
+
+-- Apart from custodies, so that routing, which changes no searched text, never touches the trigram index.
+create table searchable (
+  document_id id not null references documents on delete cascade,
+  org_id id not null,
+  text text collate "C" not null,
+  grams integer[] not null,
+  primary key (document_id, org_id)
+);
+create index on searchable (org_id);
+create index on searchable using gin (grams) with (gin_pending_list_limit = 256);
 
 create table steps (
   document_id id not null references documents on delete cascade,
@@ -52,12 +63,14 @@ create table access (
   since bigint not null,
   task_only boolean not null,
   waiting boolean not null,
+  pending boolean not null,
   revision integer not null,
   due text collate "C",
   primary key (document_id, audience)
 );
 create index on access (audience, document_id) include (since);
 create index on access (audience) where waiting or revision > 0;
+create index on access (org_id, audience, document_id) where pending;
 
 -- Each user's Documents tab, in order.
 create table inbox (
