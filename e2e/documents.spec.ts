@@ -1,5 +1,13 @@
-import { addDays } from '@docflow/domain';
-import { createOffice, draft, route, toDepartment, toUser, upload } from '../server/test/support/office';
+import { addDays, workingSet } from '@docflow/domain';
+import {
+  comment,
+  createOffice,
+  draft,
+  route,
+  toDepartment,
+  toUser,
+  upload,
+} from '../server/test/support/office';
 import { startTestServer } from '../server/test/support/server';
 import { expectAccessible } from './support/accessibility';
 import { button, choose, dialog, field, heading } from './support/admin';
@@ -216,6 +224,44 @@ test('routing a document that a colleague has moved on keeps the note', async ({
 
   await expect(shown(page, 'This document has moved on')).toBeVisible();
   await expect(field(page, 'Instruction note')).toHaveValue('Please file this');
+});
+
+test('comments older than those on the device are fetched on request, once each', async ({
+  server,
+  openAs,
+}) => {
+  const { clerk } = await createOffice(server.url);
+  const document = await draft(clerk);
+  const texts = Array.from({ length: workingSet.comments + 2 }, (_, at) => `Remark ${at}.`);
+  for (const text of texts) await comment(clerk, document, text);
+  const page = await openAs(clerk);
+  await openDocument(page, document.refNo);
+
+  await button(page, 'Show earlier comments').click();
+
+  await expect(page.getByText(/^Remark/)).toHaveText(texts);
+  await expect(button(page, 'Show earlier comments')).toBeHidden();
+});
+
+test('an opened row keeps its place, and a document that is deleted while open says so', async ({
+  server,
+  openAs,
+}) => {
+  const { clerk, manager } = await createOffice(server.url);
+  const send = async (deadline: string) => route(clerk, await draft(clerk, { deadline }), [toUser(manager)]);
+  const [first, second, own] = [await send(today), await send(nextWeek), await draft(manager)];
+  const order = (...documents: { refNo: string }[]) => documents.map(({ refNo }) => new RegExp(refNo));
+  const page = await openAs(manager);
+  const rows = button(page, /-\d{4}-\d{5}/);
+
+  await openDocument(page, first.refNo);
+  await expect(tab(page, 'Documents')).toHaveAccessibleName('Documents, 1');
+  await expect(rows).toHaveText(order(first, second, own));
+  await openDocument(page, own.refNo);
+  await expect(rows).toHaveText(order(second, first, own));
+
+  await manager.delete(`/documents/${own.id}`);
+  await expect(shown(page, 'This document is not available')).toBeVisible();
 });
 
 test('the Inbox and a document are accessible with the longest title', async ({ server, openAs }) => {

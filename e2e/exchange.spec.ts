@@ -108,6 +108,10 @@ test('a letter goes from a ministry through a province to a one-person NGO, whic
   await confirmRoute(ngos);
 
   await expect(row(provinces, reply)).toBeVisible();
+  await expect(summary(provinces)).toContainText('Completed');
+  await expect(button(provinces, /^Re: Survey of wells/)).toBeVisible();
+  // The thread is then drawn from what the device holds.
+  await provinces.context().setOffline(true);
   await button(provinces, /^Re: Survey of wells/).click();
   await expect(heading(provinces, reply)).toBeVisible();
   await expect(button(provinces, /^Survey of wells/)).toContainText('Completed');

@@ -1,6 +1,6 @@
 import { foldText, type InboxFilters, type InboxTab } from '@docflow/domain';
 import { usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { DeviceOnlyNote } from '@/components/sync/device-only-note';
@@ -50,6 +50,10 @@ export function InboxRows<Row extends { id: string }>({
   const [, , openId] = usePathname().split('/');
   const listKey = JSON.stringify(ofTab);
   const rows = useOpenRowInPlace(list.rows, ofTab.tab === 'documents' ? openId : undefined, listKey);
+  const scroller = useRef<FlatList<Row>>(null);
+  useEffect(() => {
+    scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey]);
   const refreshControl = usePullToRefresh(syncNow);
   const footer = (
     <View>
@@ -59,8 +63,8 @@ export function InboxRows<Row extends { id: string }>({
   );
   return (
     <FlatList
-      // Another tab or filter is another list: it starts at its top, with one screenful drawn.
-      key={listKey}
+      ref={scroller}
+      key={ofTab.tab}
       data={rows}
       keyExtractor={idOf}
       renderItem={({ item }) => renderRow(item, item.id === openId)}

@@ -64,7 +64,6 @@ export const documents = {
     senderRef: 'Sender reference',
     correspondent: 'Correspondent',
     deadline: 'Deadline',
-    refNo: 'Reference number',
     incomingNo: 'Incoming number',
     issuedBy: 'Issued by',
     createdAt: 'Created',
