@@ -10,6 +10,7 @@ const SUITES: Record<string, [string, ...string[]]> = {
 await ensurePostgres();
 await ensureChromium();
 await import('./build');
+process.env.TEST_BUNDLE = '1';
 
 const failed: string[] = [];
 for (const [name, command] of Object.entries(SUITES)) {

@@ -9,6 +9,10 @@ import { freePort } from './ports';
 import { tempDir } from './temp-dir';
 
 const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+// `npm test` has just built the bundle, which is what operators run and starts faster than the source.
+const PROGRAM = process.env.TEST_BUNDLE
+  ? ['server/dist/docflow.mjs']
+  : ['--import', 'tsx', 'server/src/cli/docflow.ts'];
 
 export type Env = Record<string, string>;
 
@@ -24,7 +28,7 @@ export function postmasterPid(dataDir: string) {
 }
 
 function launch(args: string[], env: Env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/docflow.ts', ...args], {
+  const child = spawn(process.execPath, [...PROGRAM, ...args], {
     cwd: ROOT,
     env: { PATH: process.env.PATH, HOME: process.env.HOME, ...env },
   });
