@@ -9,6 +9,7 @@ export default defineConfig(
     '**/.expo/',
     '**/expo-env.d.ts',
     'data/',
+    'bench/.data/',
     'data-demo/',
     'test-results/',
     'mobile/{android,ios}/',
