@@ -143,7 +143,7 @@ test('the viewer draws only the pages in view of a long 25 MB PDF, and zooms', a
   const filler = 'x'.repeat(80);
   const pages = Array.from({ length: 300 }, (_, index) => [
     `Chapter ${index + 1}.`,
-    ...Array(760).fill(filler),
+    ...Array(735).fill(filler),
   ]);
   await desk.attach('report.pdf', samplePdf(pages));
   const page = await openAs(desk.clerk);

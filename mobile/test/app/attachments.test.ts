@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import WebViewPages from '@/components/files/pdf/web-view-pages';
 import { device } from '@/lib/sync/device';
 import { draft, route, toUser } from '../../../server/test/support/office';
-import { addFile, fileOnDevice, newOffice, openAs, press, reconnect } from './support/app';
+import { addFile, fileOnDevice, leaveApp, newOffice, openAs, press, reconnect } from './support/app';
 import { network } from './support/network';
 
 const pdf = Buffer.from('%PDF-1.4\n%%EOF\n');
@@ -93,8 +93,7 @@ test('files that arrive are fetched ahead, open offline under any name, and leav
     await uploaded(`Open ${name}`);
   }
   await route(clerk, document, [toUser(manager)]);
-  screen.unmount();
-  await device.signOut();
+  await leaveApp();
 
   await openAs(manager, `/documents/${document.id}`);
   await waitFor(() => expect(screen.getAllByText('Available offline')).toHaveLength(2));
@@ -115,7 +114,6 @@ test('files that arrive are fetched ahead, open offline under any name, and leav
   const pieces = await Promise.all([0, 9, 18].map((position) => readPiece('document', position, 9)));
   expect(Buffer.from(pieces.join(''), 'base64')).toEqual(pdf);
 
-  screen.unmount();
-  await device.signOut();
+  await leaveApp();
   expect([Paths.cache, Paths.document].flatMap(filesOnDevice)).toEqual([]);
 });

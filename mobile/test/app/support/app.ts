@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { addNetworkStateListener } from 'expo-network';
-import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { cleanup, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { device } from '@/lib/sync/device';
 import { createOffice, type Person } from '../../../../server/test/support/office';
 import { network } from './network';
@@ -14,6 +14,11 @@ export async function openApp(initialUrl = '/') {
   await device.start();
   await device.setServerUrl(process.env.STAND_IN_URL!);
   renderRouter(join(__dirname, '../../../app'), { initialUrl });
+}
+
+export async function leaveApp() {
+  cleanup();
+  await device.signOut();
 }
 
 export const press = async (name: string | RegExp) =>

@@ -22,10 +22,17 @@ jest.mock('expo-secure-store', () => {
 // The tests render the root themselves.
 jest.mock('expo-router/entry', () => ({}));
 
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens() {},
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
-jest.mock('expo-task-manager', () => ({ defineTask() {} }));
-jest.mock('expo-background-task', () => ({ registerTaskAsync: async () => {} }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: async () => {},
+}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
