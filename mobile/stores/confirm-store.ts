@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { LAYER_GAP_MS } from '@/constants/layers';
 
 export interface Question {
   title: string;
@@ -17,7 +18,8 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (yes: boolean): void => {
       useQuestion.setState({ open: null });
-      resolve(yes);
+      // The answer often closes the sheet that asked.
+      setTimeout(() => resolve(yes), LAYER_GAP_MS);
     };
     useQuestion.setState({ open: { ...question, answer } });
   });

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { MembersOnly } from '@/components/navigation/gates';
-import { MainNavigation } from '@/components/navigation/main-navigation';
+import { BesideNavigation, MainNavigation } from '@/components/navigation/main-navigation';
 import { PushHost } from '@/components/notifications/push-host';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -11,11 +11,13 @@ export default function TabsLayout(): ReactElement {
   const { wide } = useLayout();
   return (
     <MembersOnly>
-      <Tabs
-        backBehavior="history"
-        tabBar={(props) => <MainNavigation {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      />
+      <BesideNavigation>
+        <Tabs
+          backBehavior="history"
+          tabBar={(props) => <MainNavigation {...props} />}
+          screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        />
+      </BesideNavigation>
       <PushHost />
     </MembersOnly>
   );

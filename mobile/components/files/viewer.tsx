@@ -1,7 +1,7 @@
 import type { Attachment } from '@docflow/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
@@ -9,6 +9,7 @@ import {
   EmptyState,
   ErrorState,
   IconButton,
+  Layer,
   Loader,
   Overlays,
   Row,
@@ -63,13 +64,7 @@ export function Viewer({ file, onClose }: ViewerProps): ReactElement {
   const Drawing = isPdf ? PdfView : ImageView;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={fileName}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer label={fileName} onClose={onClose}>
       <View
         style={[
           styles.screen,
@@ -105,7 +100,7 @@ export function Viewer({ file, onClose }: ViewerProps): ReactElement {
         )}
       </View>
       <Overlays />
-    </Modal>
+    </Layer>
   );
 }
 

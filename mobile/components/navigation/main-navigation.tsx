@@ -1,10 +1,10 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useSegments } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Count, Icon, Text, Touchable } from '@/components/ui';
+import { Bordered, Count, Icon, Text, Touchable } from '@/components/ui';
 import { radius, size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useNotifications } from '@/hooks/use-notifications';
@@ -47,15 +47,26 @@ function Entry({ destination, selected, unread, wide, onPress }: EntryProps): Re
   );
 }
 
-/** The orange bar of a phone, which details and forms hide, or the rail of a tablet. */
+/** The edge that the navigation takes. Details and forms hide a phone's bar. */
+function useNavigationEdge(): 'left' | 'bottom' | null {
+  const { wide } = useLayout();
+  const atRoot = isTabRoot(useSegments());
+  return wide ? 'left' : atRoot ? 'bottom' : null;
+}
+
+export function BesideNavigation({ children }: { children: ReactNode }): ReactElement {
+  return <Bordered at={useNavigationEdge()}>{children}</Bordered>;
+}
+
+/** The orange bar of a phone, or the rail of a tablet. */
 export function MainNavigation({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { wide } = useLayout();
   const me = useMe();
   const { unread } = useNotifications();
-  const atRoot = isTabRoot(useSegments());
-  if (!wide && !atRoot) return null;
+  const edge = useNavigationEdge();
+  if (!edge) return null;
 
   const destinations = destinationsFor(me, wide);
   const current = state.routes[state.index]?.name;

@@ -1,7 +1,7 @@
 import { router, Stack, useSegments, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/components/ui';
+import { Bordered, type ScreenProps } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
@@ -15,7 +15,11 @@ export function SplitView({ list }: { list: ReactNode }): ReactElement {
   const { wide, width } = useLayout();
   return (
     <View style={styles.panes}>
-      {wide && <View style={[styles.list, { width: width * LIST_SHARE }]}>{list}</View>}
+      {wide && (
+        <View style={[styles.list, { width: width * LIST_SHARE }]}>
+          <Bordered at="right">{list}</Bordered>
+        </View>
+      )}
       <View style={styles.detail}>
         <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
       </View>

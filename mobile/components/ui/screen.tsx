@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { themedStyles } from '@/hooks/use-theme';
+import { SafeEdges } from './safe-edges';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 
 export interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -30,11 +31,12 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { wide } = useLayout();
+  const edges = use(SafeEdges);
   const refreshControl = usePullToRefresh(onRefresh);
   const column = [styles.column, { maxWidth: size[width] }];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView style={styles.fill}>
+      <SafeAreaView edges={edges} style={styles.fill}>
         {title !== undefined && (
           <View style={column}>
             <ScreenHeader title={title} {...header} />

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { themedStyles } from '@/hooks/use-theme';
 import { IconButton } from './icon-button';
+import { Layer } from './layer';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -49,18 +50,17 @@ export function SheetFrame({
     return () => animation.stop();
   }, [rise]);
 
+  const clearance = {
+    paddingTop: insets.top + space.xxl,
+    paddingBottom: wide ? insets.bottom + space.xxl : 0,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   const content = !flush && styles.content;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xxl }]}>
+        <View style={[styles.stage, wide && styles.centred, clearance]}>
           <View
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => true}
@@ -99,14 +99,14 @@ export function SheetFrame({
         </View>
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </Layer>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', paddingBottom: space.xxl },
+  centred: { justifyContent: 'center' },
   panel: {
     width: '100%',
     flexShrink: 1,

@@ -25,6 +25,8 @@ function Input({
     <TextInput
       placeholderTextColor={colors.textMuted}
       keyboardAppearance={scheme}
+      // It grows with its text. If it could scroll, iOS would not bring it above the keyboard.
+      scrollEnabled={props.multiline ? false : undefined}
       onFocus={(event) => {
         onFocusChange(true);
         onFocus?.(event);

@@ -7,7 +7,7 @@ const directory = (): Directory => new Directory(Paths.cache, 'shared');
 const STEM_CHARACTERS = 60;
 
 function storableName(fileName: string): string {
-  const name = fileName.trim().replace(/[\p{Cc}\\/:*?"<>|#%]/gu, '_');
+  const name = fileName.trim().replace(/[\p{Cc}\\/:*?"<>|#%[\]^]/gu, '_');
   const dot = name.lastIndexOf('.');
   return [...name.slice(0, dot)].slice(0, STEM_CHARACTERS).join('') + name.slice(dot);
 }

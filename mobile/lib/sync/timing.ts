@@ -19,7 +19,7 @@ export const systemClock: Clock = {
 export const backoff = (failures: number): number =>
   Math.min(30_000, 1_000 * 2 ** failures) * (0.5 + Math.random() / 2);
 
-/** A controller that also aborts with any of its parents. Hermes has no `AbortSignal.any`. */
+/** A controller that also aborts with any of its parents. */
 export function childOf(...parents: AbortSignal[]): AbortController {
   const child = new AbortController();
   const abort = (): void => child.abort();

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -14,30 +14,34 @@ const show = (element: ReactElement) =>
     </SafeAreaInsetsContext>,
   );
 
-test.each([0, 23])("the system's calendar gives back the day that was tapped, at %i o'clock too", (hour) => {
-  const onChange = jest.fn();
-  show(<DateField label="Deadline" value="2027-03-01" onChange={onChange} />);
-  fireEvent.press(screen.getByRole('button', { name: /^Deadline:/ }));
-  const calendar = screen.UNSAFE_getByType(DateTimePicker);
-  expect(calendar.props.value.getDate()).toBe(1);
+test.each([0, 23])(
+  "the system's calendar gives back the day that was tapped, at %i o'clock too",
+  async (hour) => {
+    const onChange = jest.fn();
+    show(<DateField label="Deadline" value="2027-03-01" onChange={onChange} />);
+    fireEvent.press(screen.getByRole('button', { name: /^Deadline:/ }));
+    const calendar = await waitFor(() => screen.UNSAFE_getByType(DateTimePicker));
+    expect(calendar.props.value.getDate()).toBe(1);
 
-  act(() => calendar.props.onValueChange({}, new Date(2027, 11, 31, hour, 30)));
-  if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-  expect(onChange.mock.calls).toEqual([['2027-12-31']]);
-});
+    act(() => calendar.props.onValueChange({}, new Date(2027, 11, 31, hour, 30)));
+    if (Platform.OS === 'ios') fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    expect(onChange.mock.calls).toEqual([['2027-12-31']]);
+  },
+);
 
 test('a sheet with typed text closes only after a yes', async () => {
   const onClose = jest.fn();
   show(<Sheet title="Note" dirty onClose={onClose} />);
   const closeAndAnswer = async (answer: string) => {
-    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: answer })));
+    fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+    fireEvent.press(await screen.findByRole('button', { name: answer }));
   };
 
   await closeAndAnswer('Keep editing');
-  expect(onClose).not.toHaveBeenCalled();
   await closeAndAnswer('Discard');
-  expect(onClose).toHaveBeenCalledTimes(1);
+  // The question is off the screen before its sheet is told to close.
+  expect(onClose).not.toHaveBeenCalled();
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 
 test("a name inside the server's message stays as it was typed", () => {
