@@ -2,6 +2,7 @@ import type { Invitation } from '@docflow/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Sheet, Text } from '@/components/ui';
+import { useTimeZone } from '@/hooks/use-today';
 import { formatDateTime } from '@/lib/format/dates';
 import { Copyable } from './copyable';
 
@@ -15,6 +16,7 @@ interface LinkSheetProps {
 /** A one-time link. The answer to a repeated call carries none, since the server keeps no secret. */
 export function LinkSheet({ title, email, issued, onClose }: LinkSheetProps): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
+  const zone = useTimeZone();
   return (
     <Sheet
       title={title}
@@ -24,7 +26,9 @@ export function LinkSheet({ title, email, issued, onClose }: LinkSheetProps): Re
     >
       {issued.link ? (
         <>
-          <Text color="textSecondary">{t('link.passOn', { until: formatDateTime(issued.expiresAt) })}</Text>
+          <Text color="textSecondary">
+            {t('link.passOn', { until: formatDateTime(issued.expiresAt, zone) })}
+          </Text>
           <Copyable text={issued.link} variant="small" />
           {issued.mailed && <Banner tone="success" message={t('link.mailed')} />}
         </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Column, IconDisc, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useAttempt } from '@/hooks/use-attempt';
+import { useTimeZone } from '@/hooks/use-today';
 import { administer } from '@/lib/admin/administer';
 import { api } from '@/lib/api/client';
 import { formatDay } from '@/lib/format/dates';
@@ -29,6 +30,7 @@ function stepsOf(link: PartnerLink): Step[] {
 
 export function PartnerCard({ link }: { link: PartnerLink }): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
+  const zone = useTimeZone();
   const [running, attempt] = useAttempt<Step>();
   const { name, code, type } = link.partner;
 
@@ -57,7 +59,10 @@ export function PartnerCard({ link }: { link: PartnerLink }): ReactElement {
           <Text variant="small" color="textMuted">{`${code} · ${t(`common:organizationType.${type}`)}`}</Text>
           {link.state === 'pending' && (
             <Text variant="small" color="textMuted">
-              {t('partners.requestedBy', { name: link.requestedByName, day: formatDay(link.createdAt) })}
+              {t('partners.requestedBy', {
+                name: link.requestedByName,
+                day: formatDay(link.createdAt, zone),
+              })}
             </Text>
           )}
         </Column>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorState, Loader, Screen } from '@/components/ui';
+import { useTimeZone } from '@/hooks/use-today';
 import { errorText } from '@/lib/api/error-text';
 import { formatDateTime } from '@/lib/format/dates';
 import { Charts } from './charts';
@@ -9,6 +10,7 @@ import { useDashboard } from './use-dashboard';
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
+  const zone = useTimeZone();
   const { reading, error, refresh } = useDashboard();
   const title = t('common:navigation.dashboard');
   if (!reading) {
@@ -21,7 +23,7 @@ export function DashboardScreen(): ReactElement {
   return (
     <Screen
       title={title}
-      subtitle={t('asOf', { time: formatDateTime(reading.at) })}
+      subtitle={t('asOf', { time: formatDateTime(reading.at, zone) })}
       width="page"
       onRefresh={refresh}
     >

@@ -4,7 +4,7 @@ import { useOpenDetail } from '@/components/navigation/split-view';
 
 type Open = (href: Href) => void;
 
-const Opener = createContext<Open>((href) => router.push(href));
+const Opener = createContext<Open>((href) => router.push(href, { withAnchor: true }));
 
 /** Follows the route on behalf of all rows, which would otherwise each be drawn again when one is opened. */
 export function RowOpener({ children }: { children: ReactNode }): ReactElement {

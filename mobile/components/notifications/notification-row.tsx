@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconDisc, ListRow, Row, Text, type IconName } from '@/components/ui';
+import { useTimeZone } from '@/hooks/use-today';
 import { errorText } from '@/lib/api/error-text';
 import { formatDateTime } from '@/lib/format/dates';
 import { headlineOf, subjectHref } from '@/lib/push/messages';
@@ -19,12 +20,15 @@ const icons: Record<NotificationKind, IconName> = {
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const { t } = useTranslation('notifications');
+  const zone = useTimeZone();
   const { kind, title, fromName, read, at } = notification;
   const open = (): void => {
     enqueueNotificationRead(notification).catch((error) => toast.error(errorText(error)));
     router.push(subjectHref(notification), { withAnchor: true });
   };
-  const origin = [fromName && t('from', { name: fromName }), formatDateTime(at)].filter(Boolean).join(' · ');
+  const origin = [fromName && t('from', { name: fromName }), formatDateTime(at, zone)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow
       title={headlineOf(notification)}

@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, FormChips, FormDate, FormError, FormText, Screen, SubmitButton } from '@/components/ui';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useSchemaForm, useSubmit } from '@/hooks/use-schema-form';
 import { useToday } from '@/hooks/use-today';
 import { api } from '@/lib/api/client';
+import { showTab } from '@/stores/inbox-store';
 import { toast } from '@/stores/toast-store';
 import { AssigneeField } from './assignee-field';
 import { DocumentField } from './document-field';
@@ -29,14 +31,17 @@ export function AssignTaskScreen({ documentId }: { documentId: string | null }):
     const { data: task } = await api.post<TaskView>('/tasks', values);
     await draft.discard();
     toast.success(t('assign.assigned'));
+    showTab('tasks');
     router.replace(`/tasks/${task.id}`);
   });
+  const footer = (
+    <Column gap="sm" style={styles.footer}>
+      <FormError control={control} />
+      <SubmitButton control={control} label={t('assign.submit')} onPress={submit} />
+    </Column>
+  );
   return (
-    <Screen
-      title={t('assign.title')}
-      back="/inbox"
-      footer={<SubmitButton control={control} label={t('assign.submit')} onPress={submit} />}
-    >
+    <Screen title={t('assign.title')} back="/inbox" footer={footer}>
       <Column gap="lg">
         <FormText control={control} name="title" label={t('field.title')} onSubmitEditing={submit} />
         <FormText control={control} name="description" label={t('field.description')} optional multiline />
@@ -55,8 +60,9 @@ export function AssignTaskScreen({ documentId }: { documentId: string | null }):
             <DocumentField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
           )}
         />
-        <FormError control={control} />
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { width: '100%' } });

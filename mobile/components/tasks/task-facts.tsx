@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, ListRow, Row, RowGroup, Text } from '@/components/ui';
 import { useDocument } from '@/hooks/use-document';
+import { useTimeZone } from '@/hooks/use-today';
 import { formatDate, formatDateTime } from '@/lib/format/dates';
 
 export function TaskFacts({ task }: { task: TaskRow }): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
+  const zone = useTimeZone();
   const facts = [
     [t('field.assignee'), task.assigneeName],
     [t('field.assigner'), task.assignerName],
     [t('field.dueDate'), formatDate(task.dueDate)],
     [t('field.priority'), t(`common:priority.${task.priority}`)],
-    [t('field.createdAt'), formatDateTime(task.createdAt)],
-    ...(task.completedAt ? [[t('field.completedAt'), formatDateTime(task.completedAt)]] : []),
+    [t('field.createdAt'), formatDateTime(task.createdAt, zone)],
+    ...(task.completedAt ? [[t('field.completedAt'), formatDateTime(task.completedAt, zone)]] : []),
   ];
   return (
     <Card>

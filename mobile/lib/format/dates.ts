@@ -35,10 +35,3 @@ export function formatDuration(milliseconds: number): string {
   if (milliseconds < DAY) return i18n.t('time.hours', { count: Math.floor(milliseconds / HOUR) });
   return i18n.t('time.days', { count: Math.floor(milliseconds / DAY) });
 }
-
-/** "5 min ago" within a week, and the day after that. */
-export function formatAgo(instant: string, now: number = Date.now()): string {
-  const elapsed = now - Date.parse(instant);
-  if (elapsed < MINUTE) return i18n.t('time.justNow');
-  return elapsed < 7 * DAY ? i18n.t('time.ago', { duration: formatDuration(elapsed) }) : formatDay(instant);
-}

@@ -50,8 +50,6 @@ export const common = {
   priority: { normal: 'Normal', urgent: 'Urgent', very_urgent: 'Very urgent' },
   organizationType: { agency: 'Government agency', ministry: 'Ministry', province: 'Province', ngo: 'NGO' },
   time: {
-    justNow: 'just now',
-    ago: '{{duration}} ago',
     underMinute: 'under a minute',
     minutes: '{{count}} min',
     hours_one: '{{count}} hour',
