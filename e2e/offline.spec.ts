@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { appendFileSync, cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { workingSet } from '@docflow/domain';
 import { comment, createOffice, createOrganization, draft, link, route } from '../server/test/support/office';
 import { toDepartment, toOrg, toUser, type Client } from '../server/test/support/office';
 import { startTestServer } from '../server/test/support/server';
@@ -162,6 +163,24 @@ test('a search finds what is not on the device, and opening it keeps it there', 
   await marked;
   await page.goto('/app/sync');
   await expect(shown(page, /^1 document ·/)).toBeVisible();
+});
+
+test('Sent goes on past what the device keeps', async ({ server, openAs }) => {
+  const { clerk, staff } = await createOffice(server.url);
+  test.slow();
+  const send = async () => route(clerk, await draft(clerk), [toUser(staff)]);
+  const oldest = await send();
+  for (let sent = 0; sent < workingSet.sent; sent += 4) await Promise.all([send(), send(), send(), send()]);
+  const page = await openAs(clerk);
+  await tab(page, 'Sent').click();
+  await row(page, `${oldest.refNo.slice(0, -5)}0030`)
+    .first()
+    .hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(row(page, oldest.refNo)).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await openDocument(page, oldest.refNo);
 });
 
 test('two tabs share one queue, and closing one loses nothing', async ({ server, openAs }) => {

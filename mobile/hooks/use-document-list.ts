@@ -1,4 +1,5 @@
 import {
+  byDocumentOrder,
   coversEverything,
   listDocuments,
   workingSet,
@@ -22,7 +23,8 @@ export function useDocumentList(tab: 'documents' | 'sent', filters: InboxFilters
   const today = useToday();
   const reads = useQueue(queuedReads);
   const entries = useCache((cache) => cache.entries);
-  const local = useMemo(() => documentsIn(entries), [entries]);
+  // Sorted once here, so that each keystroke of a search finds its rows already in order.
+  const local = useMemo(() => documentsIn(entries).sort(byDocumentOrder), [entries]);
   const sentIsCut = useMemo(() => local.filter((row) => row.sentAt).length >= workingSet.sent, [local]);
   const searching = coversEverything(filters);
   const sentLacks = !sentIsCut ? 'nothing' : priority || overdue ? 'any' : 'older';

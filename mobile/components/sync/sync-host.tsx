@@ -18,7 +18,7 @@ function tellOfRefusals(actions: QueuedAction[], before: QueuedAction[]): void {
   toast.error(others.length > 0 ? i18n.t('sync:refusal.others', { reason, count: others.length }) : reason);
 }
 
-/** Starts the data layer, and ties it to the app's comings and goings. */
+/** Ties the data layer to the app's comings and goings. */
 export function SyncHost(): null {
   const inFront = useInFront();
   useEffect(() => {

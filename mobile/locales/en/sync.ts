@@ -24,7 +24,7 @@ export const sync = {
     firstSync: 'Getting ready for offline',
     lastSync: 'Last sync {{time}}',
     neverSynced: 'Not synced yet',
-    waiting: '{{count}} waiting',
+    waiting: '{{count}}\u00a0waiting',
     progress: '{{done}} of {{total}} documents',
     notSent_one: '{{count}} action was not sent',
     notSent_other: '{{count}} actions were not sent',

@@ -51,7 +51,10 @@ async function main() {
 
   const stopCluster = await shareTestCluster();
   for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void stopCluster().finally(() => process.exit(1)));
+    process.once(signal, () => {
+      console.table(totals);
+      void stopCluster().finally(() => process.exit(1));
+    });
   await Promise.all(Array.from({ length: jobs }, job)).finally(stopCluster);
   console.table(totals);
   process.exitCode = totals.violations ? 1 : 0;
