@@ -40,7 +40,7 @@ export const activate = query({
         subject: email,
         detail: membership.role,
       });
-      return openSession(call.services, db, id);
+      return openSession(call, db, id);
     });
   },
 });

@@ -1,7 +1,8 @@
 import { invalid, Refusal } from '@docflow/domain';
 import type { QueryCall } from '../api/endpoint';
+import { addressOf } from './addresses';
 import { hashCode } from './codes';
-import { checkGuess } from './throttle';
+import { spend } from './throttle';
 
 const SIGN_UP_MESSAGE = 'Enter a valid sign-up code. The operator of this server issues them.';
 
@@ -22,8 +23,8 @@ export const codeRefusals = {
 };
 
 /**
- * The hash of a code that is good now. Wrong guesses are throttled. The caller then deletes its row in the
- * transaction that uses it, which is what makes it single-use.
+ * The hash of a code that is good now. Codes are too long to guess, so only wrong ones are throttled. The
+ * caller then deletes its row in the transaction that uses it, which is what makes it single-use.
  */
 export async function checkCode(
   call: QueryCall<unknown>,
@@ -31,9 +32,12 @@ export async function checkCode(
   code: string,
 ): Promise<string> {
   const codeHash = hashCode(code);
-  const found = await checkGuess(call, 'wrongCodes', [table, call.request.ip], () =>
-    call.db.selectFrom(table).select('expires_at').where('code_hash', '=', codeHash).executeTakeFirst(),
-  );
+  const found = await call.db
+    .selectFrom(table)
+    .select('expires_at')
+    .where('code_hash', '=', codeHash)
+    .executeTakeFirst();
+  if (!found) await spend(call, 'wrongCodes', [table, addressOf(call.request)]);
   if (!found || found.expires_at <= call.now.toISOString()) throw codeRefusals[table]();
   return codeHash;
 }

@@ -1,6 +1,7 @@
 import type { QueryCall } from '../api/endpoint';
+import { addressOf, hasSignedInFrom } from './addresses';
 import { passwordMatches } from './passwords';
-import { checkGuess, forgive } from './throttle';
+import { checkGuess, forgive, type Tally } from './throttle';
 
 export interface Credentials {
   id: string;
@@ -13,8 +14,12 @@ export async function checkPassword(
   email: string,
   password: string,
 ): Promise<Credentials | undefined> {
-  const who = [email, call.request.ip];
-  const found = await checkGuess(call, 'wrongPasswords', who, async () => {
+  const address = addressOf(call.request);
+  const who = [email, address];
+  const tallies: Tally[] = [['wrongPasswords', who]];
+  // Those who have signed in here before are exempt, so that one guesser cannot lock out an office.
+  if (!(await hasSignedInFrom(call, email, address))) tallies.push(['wrongPasswordsOfStrangers', [address]]);
+  const found = await checkGuess(call, tallies, async () => {
     const user = await call.db
       .selectFrom('users')
       .select(['id', 'password_hash'])

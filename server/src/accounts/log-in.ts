@@ -27,7 +27,7 @@ export const logIn = query({
         .forShare()
         .executeTakeFirst();
       if (!unchanged) throw wrongCredentials();
-      return openSession(call.services, db, user.id);
+      return openSession(call, db, user.id);
     });
   },
 });

@@ -2,6 +2,7 @@ import { registerInput, signedInSchema, signUpRuleSchema } from '@docflow/domain
 import { query } from '../api/endpoint';
 import { transact } from '../api/transaction';
 import { addUser } from './add-user';
+import { addressOf } from './addresses';
 import { checkCode, codeRefusals } from './check-code';
 import { hashPassword } from './passwords';
 import { openSession } from './sessions';
@@ -32,7 +33,7 @@ export const register = query({
       if (!signUpCode) throw codeRefusals.sign_up_codes();
       codeHash = await checkCode(call, 'sign_up_codes', signUpCode);
     }
-    await spend(call, 'signUps', [call.request.ip]);
+    await spend(call, 'signUps', [addressOf(call.request)]);
     const passwordHash = await hashPassword(password);
 
     return transact(services, {}, async (transaction) => {
@@ -44,7 +45,7 @@ export const register = query({
           .executeTakeFirst();
         if (!used.numDeletedRows) throw codeRefusals.sign_up_codes();
       }
-      return openSession(services, db, await addUser(transaction, { ...person, passwordHash }));
+      return openSession(call, db, await addUser(transaction, { ...person, passwordHash }));
     });
   },
 });

@@ -1,6 +1,7 @@
 import { resetPasswordInput, signedInSchema } from '@docflow/domain';
 import { query } from '../api/endpoint';
 import { transact } from '../api/transaction';
+import { addressOf } from './addresses';
 import { checkCode, codeRefusals } from './check-code';
 import { hashPassword } from './passwords';
 import { openSession } from './sessions';
@@ -26,8 +27,8 @@ export const resetPassword = query({
         .returning('user_id')
         .executeTakeFirstOrThrow(codeRefusals.reset_codes);
       await setPassword(db, userId, passwordHash);
-      const session = await openSession(call.services, db, userId);
-      await forgive(db, 'wrongPasswords', [session.user.email, call.request.ip]);
+      const session = await openSession(call, db, userId);
+      await forgive(db, 'wrongPasswords', [session.user.email, addressOf(call.request)]);
       return session;
     });
   },

@@ -1,10 +1,12 @@
 // A refresh token is derived from its session and generation, so none is stored and any can be given again.
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { SignedIn } from '@docflow/domain';
+import type { QueryCall } from '../api/endpoint';
 import type { Services } from '../api/services';
 import type { Db } from '../db/connect';
 import { newId } from '../db/ids';
 import { loadAccount, profileOf } from './account';
+import { addressOf, rememberAddress } from './addresses';
 
 export interface Generation {
   id: string;
@@ -35,11 +37,17 @@ export async function signedIn(services: Services, db: Db, session: Generation):
   };
 }
 
-export async function openSession(services: Services, db: Db, userId: string): Promise<SignedIn> {
+export async function openSession(
+  { services, request, now }: QueryCall<unknown>,
+  db: Db,
+  userId: string,
+): Promise<SignedIn> {
   const session = { id: newId(), generation: 0 };
   await db
     .insertInto('sessions')
-    .values({ ...session, user_id: userId, created_at: services.clock().toISOString() })
+    .values({ ...session, user_id: userId, created_at: now.toISOString() })
     .execute();
-  return signedIn(services, db, session);
+  const answer = await signedIn(services, db, session);
+  await rememberAddress({ db, now }, answer.user.email, addressOf(request));
+  return answer;
 }

@@ -10,8 +10,12 @@ const TRY_LATER = 'Too many failed attempts. Wait up to 15 minutes and try again
 export const allowances = {
   /** For one account from one address, so that a colleague's typing never locks out an office. */
   wrongPasswords: { most: 10, minutes: 15, message: TRY_LATER },
-  /** For one kind of code from one address. */
+  /** From one address, for all the accounts that have never signed in there. */
+  wrongPasswordsOfStrangers: { most: 100, minutes: 15, message: TRY_LATER },
+  /** For one kind of code from one address. A valid code works regardless. */
   wrongCodes: { most: 30, minutes: 15, message: TRY_LATER },
+  /** For one organization, whose admins look up partners by their short codes. */
+  unknownPartners: { most: 30, minutes: 15, message: TRY_LATER },
   signUps: {
     most: 10_000,
     minutes: MINUTES_A_DAY,
@@ -31,15 +35,15 @@ export const allowances = {
 
 type Allowance = keyof typeof allowances;
 
-interface Moment {
+export interface Moment {
   db: Db;
   now: Date;
 }
 
 // Hashed, because people type passwords into the email field.
-export const tallyKey = (allowance: Allowance, who: string[]): string =>
+export const tallyKey = (kind: Allowance | 'signedInFrom', who: string[]): string =>
   createHash('sha256')
-    .update(JSON.stringify([allowance, who]))
+    .update(JSON.stringify([kind, who]))
     .digest('base64url');
 
 const throttled = (allowance: Allowance, until: string, now: Date): Throttled =>
@@ -83,19 +87,21 @@ export async function spend({ db, now }: Moment, allowance: Allowance, who: stri
   if (tally.count > most) throw throttled(allowance, tally.expires_at, now);
 }
 
+/** An allowance, and whose it is. */
+export type Tally = [allowance: Allowance, who: string[]];
+
 /**
- * Checks a guess, outside any transaction, and counts it if `check` finds nothing. The tally is consulted
+ * Checks a guess, outside any transaction, and counts it if `check` finds nothing. The tallies are consulted
  * again afterwards, so guesses sent all at once learn nothing past the limit, while right ones never add up.
  */
 export async function checkGuess<Found>(
   moment: Moment,
-  allowance: Allowance,
-  who: string[],
+  tallies: Tally[],
   check: () => Promise<Found | undefined>,
 ): Promise<Found | undefined> {
-  await requireAllowance(moment, allowance, who);
+  for (const tally of tallies) await requireAllowance(moment, ...tally);
   const found = await check();
-  await (found === undefined ? spend : requireAllowance)(moment, allowance, who);
+  for (const tally of tallies) await (found === undefined ? spend : requireAllowance)(moment, ...tally);
   return found;
 }
 

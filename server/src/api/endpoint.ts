@@ -93,6 +93,8 @@ interface CommandDeclaration<
   subject?: (body: unknown) => string | undefined;
   /** Whether a device may send it, with this body, through its queue. */
   queueable?: (body: unknown) => boolean;
+  /** Runs before a direct call's transaction, to count an attempt that a refusal would roll back. */
+  throttle?(call: Call<Actors[Access]>): Promise<void>;
   /** For a multipart body: reads it before the transaction. On a repeat, `run` is not called. */
   receive?(call: QueryCall<Actors[Access]>, isRepeat: boolean): Promise<Received>;
   /** A reply's `id` is kept with the idempotency key. */

@@ -42,6 +42,7 @@ async function authenticate(services: Services, request: FastifyRequest): Promis
 
 async function runDirectly(endpoint: Command, call: QueryCall<Account>): Promise<unknown> {
   const { services, actor, request } = call;
+  await endpoint.throttle?.(call);
   const key = parseInput(keyHeader, { 'idempotency-key': request.headers['idempotency-key'] })[
     'idempotency-key'
   ];

@@ -1,6 +1,6 @@
-import { invalid, partnerInput, partnerLinkSchema, Refusal } from '@docflow/domain';
+import { invalid, may, partnerInput, partnerLinkSchema, Refusal, type PartnerLink } from '@docflow/domain';
 import { sql } from 'kysely';
-import { spend } from '../accounts/throttle';
+import { checkGuess, spend } from '../accounts/throttle';
 import { command, type Context } from '../api/endpoint';
 import { requireAdmin } from '../api/refusals';
 import { newId } from '../db/ids';
@@ -9,6 +9,13 @@ import { auditOnBothSides, findLink, linksOf } from './link';
 
 const aboutCode = (status: number, code: string, message: string): Refusal =>
   new Refusal(status, code, message, { code: message });
+
+const findByCode = ({ db }: Context, code: string): Promise<PartnerLink['partner'] | undefined> =>
+  db
+    .selectFrom('organizations')
+    .select(['id', 'name', 'code', 'type'])
+    .where('code', '=', code)
+    .executeTakeFirst();
 
 async function whyNotAgain(context: Context, partnerId: string): Promise<string> {
   const link = await linksOf(context)
@@ -27,17 +34,19 @@ export const requestLink = command({
   input: partnerInput,
   reply: partnerLinkSchema,
   status: 201,
+  async throttle(call) {
+    const code = partnerInput.safeParse(call.raw).data?.code;
+    if (code && may.administer(call.actor))
+      await checkGuess(call, [['unknownPartners', [call.actor.orgId]]], () => findByCode(call, code));
+  },
   async run(call) {
     const { db, actor } = call;
     requireAdmin(actor);
     const { code } = call.input();
     if (code === actor.org.code) throw invalid('code', "This is your own organization's code");
     await spend(call, 'linkRequests', [actor.orgId]);
-    const partner = await db
-      .selectFrom('organizations')
-      .select(['id', 'name', 'code', 'type'])
-      .where('code', '=', code)
-      .executeTakeFirstOrThrow(() => aboutCode(404, 'not_found', 'No organization has this code'));
+    const partner = await findByCode(call, code);
+    if (!partner) throw aboutCode(404, 'not_found', 'No organization has this code');
 
     const request = {
       from_org_id: actor.orgId,

@@ -48,11 +48,12 @@ test('an invitation expires after 7 days, and a cancelled one at once', async ()
   expect(await server.post('/auth/activate', { code: cancelled.code })).toBe(422);
   server.clock.advance(7 * 86_400_000);
   expect(await server.post('/auth/activate', { code: late.code })).toBe(422);
+  server.clock.advance(400 * 86_400_000);
   await pruneExpired(server);
   expect(await server.db.selectFrom('tallies').selectAll().execute()).toEqual([]);
 });
 
-test('a sign-up code admits one founder, and guessing is throttled', async () => {
+test('a sign-up code admits one founder, and guessing is throttled without barring a valid one', async () => {
   const server = await start({ signUp: 'code' });
   const register = (email: string, signUpCode?: string) =>
     server.post('/auth/register', { email, signUpCode });
@@ -62,4 +63,6 @@ test('a sign-up code admits one founder, and guessing is throttled', async () =>
   expect(await register('a@example.org', code)).toBe(201);
   const statuses = await Promise.all(Array.from({ length: 31 }, () => register('b@example.org', code)));
   expect(statuses.sort()).toEqual([...Array(30).fill(403), 429]);
+  const next = await issueSignUpCode(server.db, server.clock());
+  expect(await register('b@example.org', next.code)).toBe(201);
 });
