@@ -19,6 +19,7 @@ export const editProfile = command({
   path: '/me',
   summary: "Change one's own name or notification setting",
   access: 'account',
+  lock: 'people',
   input: profileInput,
   reply: userProfileSchema,
   async run(call) {

@@ -8,6 +8,7 @@ import {
 import { command, type CommandCall } from '../api/endpoint';
 import { requireAdmin } from '../api/refusals';
 import { yearIn } from '../documents/numbers';
+import { renameHolderOfDocuments } from '../people/settle';
 import { everyoneIn, subjects } from '../sync/feed';
 import { audit, fromTo } from './audit';
 import { loadOrganization, ownOrganization, viewOrganization, withNextNumber } from './organization';
@@ -32,6 +33,7 @@ export const editOrganization = command({
   method: 'PATCH',
   path: '/organizations/:id',
   summary: "Change the organization's name or time zone, or raise this year's next number",
+  lock: 'people',
   input: organizationChangeInput,
   reply: organizationSchema,
   async run(call) {
@@ -47,6 +49,7 @@ export const editOrganization = command({
         .execute();
     const org = await withNextNumber(call, await loadOrganization(db, id));
     if (nextNumber) await raiseNextNumber(call, org, nextNumber);
+    if (org.name !== before.name) await renameHolderOfDocuments(call, id, org.name);
 
     const changes = [
       ['Name', before.name, name],

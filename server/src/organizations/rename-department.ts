@@ -10,6 +10,7 @@ export const renameDepartment = command({
   method: 'PATCH',
   path: '/departments/:id',
   summary: 'Rename a department',
+  lock: 'people',
   input: departmentInput,
   reply: departmentSchema,
   async run(call) {

@@ -117,6 +117,9 @@ export async function settlePeople(write: MemberWrite): Promise<void> {
   );
 }
 
-/** Call it after a user or a department is renamed, so that "who has it" says the new name. */
+/**
+ * Call it after a holder is renamed, so that "who has it" says the new name. It needs the people lock: without
+ * it, it would miss a delivery under way, and take more locks than PostgreSQL has room for.
+ */
 export const renameHolderOfDocuments = (write: MemberWrite, id: string, name: string): Promise<void> =>
   changeHeldDocuments(write, [id], (change) => renameHolder(change, id, name));
