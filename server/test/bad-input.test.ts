@@ -30,6 +30,22 @@ test('a malformed id is not found', async () => {
       expect(await admin.status(method, path.replace(':id', id)), path).toBe(404);
 });
 
+test('a document out of sight is not found, whatever else is wrong with the call', async () => {
+  expect(await admin.status('GET', '/comments?parentType=document&parentId=none&limit=0')).toBe(404);
+});
+
+test('a megabyte of accents on one letter is refused, and never normalized', async () => {
+  const pile = `a${'\u0301'.repeat(240_000)}${'\u0323'.repeat(240_000)}`;
+  const person = { email: 'new@example.org', password: 'a long password', displayName: 'New' };
+  for (const field of Object.keys(person)) {
+    const { status, body } = await clientOf(server.url).send('POST', '/auth/register', {
+      ...person,
+      [field]: pile,
+    });
+    expect([status, Object.keys(body.fields)]).toEqual([422, [field]]);
+  }
+});
+
 test('a bad queued action is refused without stopping the next', async () => {
   const comment = { parentType: 'document', parentId: (await draft(admin)).id, text: 'Fine' };
   const bad = [

@@ -31,7 +31,9 @@ const DATE_MESSAGE = 'Enter a real date as YYYY-MM-DD';
 const isDate = (text: string): boolean => z.regexes.date.test(text) && text >= '1900';
 const dateText = z.string({ error: DATE_MESSAGE }).trim().meta({ format: 'date' });
 
-export const dateField = dateText.refine(isDate, DATE_MESSAGE);
+export const dateField = dateText
+  .refine((text) => text !== '', { error: 'Choose a date', abort: true })
+  .refine(isDate, DATE_MESSAGE);
 export const optionalDate = optional(dateText.refine((text) => text === '' || isDate(text), DATE_MESSAGE));
 
 /** For forms: the schema, plus the check of a newly entered date against the office's today. */
@@ -45,11 +47,15 @@ export function withDateCheck<Schema extends z.ZodObject>(schema: Schema, entry:
 export const idField = (message = 'This is not a valid id'): z.ZodString =>
   z.string({ error: message }).regex(/^[\w-]{1,64}$/, message);
 
+// `Date` alone would take "1" and 30 February, and print a far year in a form that no client reads.
+const isInstant = (text: string): boolean =>
+  z.regexes.date.test(text.slice(0, 10)) && /^\d{4}-/.test(new Date(text).toJSON() ?? '');
+
 /** When a device says that a queued action was made. It is a label only, so a wrong clock refuses nothing. */
 export const actedAtField = z
   .string()
   .max(40)
-  .refine((text) => !Number.isNaN(Date.parse(text)), 'actedAt must be a date and time')
+  .refine(isInstant, 'actedAt must be a date and time')
   .transform((text) => new Date(text).toISOString())
   .nullish();
 

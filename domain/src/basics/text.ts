@@ -1,11 +1,18 @@
+// Normalizing takes quadratic time in the accents on one letter, and no script stacks a hundred.
+const hasAccentPile = (text: string): boolean => /(?:^|\P{M})\p{M}{100}/u.test(text);
+
+/** NFC, except for a pile of accents, which `isStorable` refuses. */
+export const composeText = (text: string): string => (hasAccentPile(text) ? text : text.normalize('NFC'));
+
 /** The stored form of what a person typed. */
-export const cleanText = (text: string): string => text.trim().normalize('NFC');
+export const cleanText = (text: string): string => composeText(text.trim());
 
 export const countCodePoints = (text: string): number =>
   text.length - (text.match(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g)?.length ?? 0);
 
-/** False for text with NUL or half of a surrogate pair, which no database or file name can hold. */
-export const isStorable = (text: string): boolean => !text.includes('\0') && !/\p{Surrogate}/u.test(text);
+/** False for text with NUL or half of a surrogate pair, which nothing can hold, or a pile of accents. */
+export const isStorable = (text: string): boolean =>
+  !text.includes('\0') && !/\p{Surrogate}/u.test(text) && !hasAccentPile(text);
 
 // Strokes and ligatures are letters of their own in Unicode, so decomposition leaves them.
 const plainLetters: Record<string, string> = {

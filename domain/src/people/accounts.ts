@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { filter, idField, instant, searchQuery, textField } from '../basics/fields';
 import { limits } from '../basics/limits';
-import { cleanText, countCodePoints, isStorable } from '../basics/text';
+import { cleanText, composeText, countCodePoints, isStorable } from '../basics/text';
 
 export const roles = ['admin', 'manager', 'clerk', 'staff'] as const;
 export type Role = (typeof roles)[number];
@@ -40,9 +40,7 @@ export const emailField = z
   .meta({ format: 'email' });
 
 // Keyboards differ in how they compose accents, so a password is compared as NFC. It is never trimmed.
-const typedPassword = z
-  .string({ error: 'Enter your password' })
-  .overwrite((password) => password.normalize('NFC'));
+const typedPassword = z.string({ error: 'Enter your password' }).overwrite(composeText);
 const givenPassword = typedPassword.min(1, 'Enter your password');
 const newPassword = typedPassword.refine((password) => {
   const length = countCodePoints(password);

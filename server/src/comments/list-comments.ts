@@ -1,4 +1,4 @@
-import { commentParent, commentSchema, pageOf, pageQuery, type Comment } from '@docflow/domain';
+import { commentParent, commentSchema, pageOf, pageQuery, parseInput, type Comment } from '@docflow/domain';
 import { query, type Context } from '../api/endpoint';
 import { keyAfter, pageFrom } from '../api/paging';
 import { requireFullView } from '../documents/get-document';
@@ -20,8 +20,9 @@ export const listComments = query({
   input: pageQuery.extend(commentParent.shape),
   reply: pageOf(commentSchema),
   async run(call) {
-    const { limit, cursor, ...parent } = call.input();
+    const parent = parseInput(commentParent, call.raw);
     await requireThreadReader(call, parent);
+    const { limit, cursor } = call.input();
     // The cursor names a comment, since the sequence would tell how much other organizations write.
     const after = keyAfter(cursor);
     const rows = await call.db
