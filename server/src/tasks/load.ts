@@ -1,6 +1,7 @@
 import {
   isTaskOverdue,
   notFound,
+  overseesDepartment,
   seesTask,
   taskMovedOn,
   taskRefusal,
@@ -83,13 +84,18 @@ export async function beginTaskAction(
   const locked = await db
     .selectFrom('tasks')
     .select('former_assignee_ids')
+    .select(
+      sql<(string | null)[]>`array(select department_id::text from users
+        where id = any(former_assignee_ids) and org_id = ${actor.orgId})`.as('formerDepartments'),
+    )
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirst();
   const [task] = await loadTasks(context, [id]);
-  // What a former assignee queued before the reassignment has been overtaken, which is no secret from them.
+  // What a former assignee or their manager queued before a reassignment is overtaken, which is no secret from them.
   const overtaken = locked?.former_assignee_ids.includes(actor.id) && task?.assigneeId !== actor.id;
-  if (!task) throw overtaken ? taskMovedOn() : notFound();
+  const oversaw = locked?.formerDepartments.some((department) => overseesDepartment(actor, department));
+  if (!task) throw overtaken || oversaw ? taskMovedOn() : notFound();
   for (const action of actions) {
     if (overtaken && assigneeActions.includes(action)) throw taskMovedOn();
     const refusal = taskRefusal(action, task, actor);

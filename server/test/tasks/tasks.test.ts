@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createOffice, draft, route, toUser, type Office, type Person } from '../support/office';
+import {
+  createOffice,
+  createOrganization,
+  draft,
+  route,
+  toUser,
+  type Office,
+  type Person,
+} from '../support/office';
 import { startTestServer, type TestServer } from '../support/server';
 import { assign, inDays, taskFor } from './support';
 
@@ -56,6 +64,17 @@ test('a queued change to a task since cancelled or reassigned gets 409', async (
   expect(await staff.status('GET', reassigned)).toBe(404);
   for (const path of [cancelled, reassigned])
     expect(await replay(staff, path, { state: 'done' })).toEqual([409]);
+});
+
+test("a manager's queued change to a task that has since left their department gets 409", async () => {
+  const path = `/tasks/${(await assign(office.admin, staff)).id}`;
+  await office.admin.patch(path, { assigneeId: office.clerk.id });
+  expect(await manager.status('GET', path)).toBe(404);
+  const outsider = (await createOrganization(server.url)).admin;
+  const cancels = [manager, colleague, outsider].map((person) =>
+    replay(person, path, { state: 'cancelled' }),
+  );
+  expect(await Promise.all(cancels)).toEqual([[409], [404], [404]]);
 });
 
 test('reading a linked document comes and goes with the task', async () => {
