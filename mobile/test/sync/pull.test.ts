@@ -1,4 +1,4 @@
-import { listDocuments } from '@docflow/domain';
+import { listDocuments, pulledDocuments } from '@docflow/domain';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 import { restartSync } from '../../../server/src/sync/epoch';
@@ -83,9 +83,7 @@ test('The first sync is killed after each page in turn: it resumes, and the Inbo
       if (!open) return noSignal(call, send);
       open = false;
       const response = await send();
-      arrived.push(
-        ...(JSON.parse(response.data).documents ?? []).map(({ document }: never) => document['id']),
-      );
+      arrived.push(...pulledDocuments(JSON.parse(response.data)).map(({ document }) => document.id));
       return response;
     };
     await app.account.engine.syncQuietly();

@@ -2,8 +2,17 @@ import { MOVED_ON } from '@docflow/domain';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { runSql } from '../../../server/test/support/cluster';
 import { documentRead } from '../../lib/sync/actions';
-import { answers, apiFails, captivePortal, cutsReplies, holdReply, losesReplies } from './support/network';
-import { noSignal, on, sound } from './support/network';
+import {
+  answers,
+  apiFails,
+  captivePortal,
+  cutsReplies,
+  holdReply,
+  losesReplies,
+  noSignal,
+  on,
+  sound,
+} from './support/network';
 import { foundOrganization, link } from './support/offices';
 import { eventually, newTablet, setting, tabletOf } from './support/setting';
 

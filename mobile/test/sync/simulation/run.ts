@@ -36,7 +36,11 @@ async function main() {
     new Promise<void>((resolve, reject) => {
       const worker = fork(process.argv[1]!);
       let run: Run | undefined;
-      const next = () => ((run = runs.shift()) ? worker.send(run) : worker.disconnect());
+      const next = () => {
+        run = runs.shift();
+        if (run) worker.send(run);
+        else worker.disconnect();
+      };
       worker.on('message', ({ violations, counts, faults }: Outcome) => {
         for (const [name, count] of Object.entries({ ...counts, violations: violations.length, ...faults }))
           totals[name] = (totals[name] ?? 0) + count;
