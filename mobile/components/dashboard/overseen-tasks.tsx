@@ -2,19 +2,25 @@ import type { TaskRow } from '@docflow/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeviceOnlyNote } from '@/components/sync/device-only-note';
 import { TaskListRow } from '@/components/tasks/task-list-row';
 import { Button, Column, Divider, Loader, Section, Text } from '@/components/ui';
 import { usePagedList } from '@/hooks/use-paged-list';
+import { useTaskList } from '@/hooks/use-task-list';
 import { useWholeList } from '@/hooks/use-whole-list';
 import { errorText } from '@/lib/api/error-text';
+import { isOffline } from '@/lib/api/errors';
 
 /** The unfinished tasks that the user oversees, those that need reassignment first. */
 export function OverseenTasks(): ReactElement {
   const { t } = useTranslation(['dashboard', 'tasks', 'common']);
   const { items, error, hasMore, loadingMore, loadMore } = usePagedList<TaskRow>('/tasks');
   const deserted = useWholeList<TaskRow>('/tasks?needsReassignment=true').data ?? [];
-  const tasks = [...deserted, ...(items ?? []).filter(({ id }) => !deserted.some((task) => task.id === id))];
-  const note = error ? errorText(error) : items?.length === 0 && t('tasks.empty');
+  const onDevice = useTaskList({}).rows;
+  const offline = isOffline(error);
+  const known = items ?? (offline ? onDevice : []);
+  const tasks = [...deserted, ...known.filter(({ id }) => !deserted.some((task) => task.id === id))];
+  const note = error ? !offline && errorText(error) : items?.length === 0 && t('tasks.empty');
   const assign = (
     <Button
       label={t('tasks:assign.title')}
@@ -35,6 +41,7 @@ export function OverseenTasks(): ReactElement {
           ))}
         </Column>
       )}
+      {offline && <DeviceOnlyNote />}
       {note && <Text color="textMuted">{note}</Text>}
       {hasMore && (
         <Button label={t('common:showMore')} variant="ghost" loading={loadingMore} onPress={loadMore} />

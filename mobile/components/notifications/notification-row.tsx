@@ -26,9 +26,6 @@ export function NotificationRow({ notification }: { notification: Notification }
     enqueueNotificationRead(notification).catch((error) => toast.error(errorText(error)));
     router.push(subjectHref(notification), { withAnchor: true });
   };
-  const origin = [fromName && t('from', { name: fromName }), formatDateTime(at, zone)]
-    .filter(Boolean)
-    .join(' · ');
   return (
     <ListRow
       title={headlineOf(notification)}
@@ -40,8 +37,11 @@ export function NotificationRow({ notification }: { notification: Notification }
       </Text>
       <Row wrap gap="xs">
         {!read && <Badge label={t('unread')} tone="accent" />}
+        {!!fromName && (
+          <Text variant="caption" color="textMuted">{`${t('from', { name: fromName })} ·`}</Text>
+        )}
         <Text variant="caption" color="textMuted">
-          {origin}
+          {formatDateTime(at, zone)}
         </Text>
       </Row>
     </ListRow>

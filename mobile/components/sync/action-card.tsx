@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Row, Text } from '@/components/ui';
+import { useTimeZone } from '@/hooks/use-today';
 import { errorText } from '@/lib/api/error-text';
 import { formatDateTime } from '@/lib/format/dates';
 import type { QueuedAction } from '@/lib/sync/actions';
@@ -54,6 +55,7 @@ interface ActionCardProps {
 /** A queued action with its text, and if it was not sent, why, and what can be done about it. */
 export function ActionCard({ action, named }: ActionCardProps): ReactElement {
   const actionName = useActionName();
+  const zone = useTimeZone();
   const { kind, label, text, madeAt, notSent } = action;
   return (
     <Card>
@@ -62,7 +64,7 @@ export function ActionCard({ action, named }: ActionCardProps): ReactElement {
           <Text weight="semibold">{named && label ? label : actionName(kind)}</Text>
           {!!madeAt && (
             <Text variant="small" color="textMuted">
-              {[named && label && actionName(kind), formatDateTime(madeAt)].filter(Boolean).join(' · ')}
+              {[named && label && actionName(kind), formatDateTime(madeAt, zone)].filter(Boolean).join(' · ')}
             </Text>
           )}
         </Column>

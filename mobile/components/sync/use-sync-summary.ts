@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
 import { useWaitingCount } from '@/hooks/use-queue';
+import { useTimeZone } from '@/hooks/use-today';
 import { formatDateTime } from '@/lib/format/dates';
 import { useSync } from '@/stores/sync-store';
 
@@ -20,9 +21,10 @@ interface SyncSummary {
 export function useSyncSummary(): SyncSummary {
   const { t } = useTranslation('sync');
   const { online, failing, lastSyncAt, firstSync } = useSync((status) => status);
+  const zone = useTimeZone();
   const count = useWaitingCount();
   const last = lastSyncAt
-    ? t('state.lastSync', { time: formatDateTime(lastSyncAt) })
+    ? t('state.lastSync', { time: formatDateTime(lastSyncAt, zone) })
     : t('state.neverSynced');
   const message = count > 0 ? `${last} · ${t('state.waiting', { count })}` : last;
   if (!online) return { title: t('state.offline'), message, tone: 'warning', icon: 'cloud-off', calm: false };

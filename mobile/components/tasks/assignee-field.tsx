@@ -2,7 +2,7 @@ import { may, overseesDepartment, type UserProfile } from '@docflow/domain';
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, FormSelect } from '@/components/ui';
+import { Banner, Button, Column, FormSelect, Row } from '@/components/ui';
 import { useWholeList } from '@/hooks/use-whole-list';
 import { errorText } from '@/lib/api/error-text';
 import { useMe } from '@/stores/session-store';
@@ -34,13 +34,15 @@ export function AssigneeField<Values extends FieldValues, Parsed>(
       />
       {error && !data && (
         <Banner tone="warning" icon="cloud-off" message={errorText(error)}>
-          <Button
-            label={t('common:retry')}
-            variant="outline"
-            compact
-            loading={isFetching}
-            onPress={() => void refetch()}
-          />
+          <Row>
+            <Button
+              label={t('common:retry')}
+              variant="secondary"
+              compact
+              loading={isFetching}
+              onPress={() => void refetch()}
+            />
+          </Row>
         </Banner>
       )}
     </Column>
