@@ -1,6 +1,6 @@
 import { invalid } from './refusal';
 
-const calendars = new Map<string, Intl.DateTimeFormat>();
+const zones = new Map<string, { calendar: Intl.DateTimeFormat; minute: number; date: string }>();
 
 const newCalendar = (timeZone: string): Intl.DateTimeFormat =>
   new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
@@ -16,10 +16,15 @@ export function isTimeZone(name: string): boolean {
 
 /** The plain `YYYY-MM-DD` date that an office in this zone has at this instant. */
 export function dateIn(timeZone: string, instant: Date): string {
-  const calendar = calendars.get(timeZone) ?? newCalendar(timeZone);
-  calendars.set(timeZone, calendar);
-  const [month, day, year] = calendar.format(instant).split('/');
-  return `${year}-${month}-${day}`;
+  const zone = zones.get(timeZone) ?? { calendar: newCalendar(timeZone), minute: NaN, date: '' };
+  zones.set(timeZone, zone);
+  // Intl is slow, and every call asks for today. A date changes only on a whole minute.
+  const minute = Math.floor(instant.getTime() / 60_000);
+  if (minute !== zone.minute) {
+    const [month, day, year] = zone.calendar.format(instant).split('/');
+    Object.assign(zone, { minute, date: `${year}-${month}-${day}` });
+  }
+  return zone.date;
 }
 
 export const addDays = (date: string, days: number): string =>

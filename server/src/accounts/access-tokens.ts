@@ -10,22 +10,31 @@ export interface AccessTokens {
   verify(token: string, now: Date): Promise<string | null>;
 }
 
-export function createAccessTokens(key: Uint8Array): AccessTokens {
+export function createAccessTokens(secret: Uint8Array): AccessTokens {
+  const key = crypto.subtle.importKey(
+    'raw',
+    Uint8Array.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
   // Checking a signature costs more than serving a cached list, and a device sends one token many times.
   const verified = new LRUCache<string, { sub: string; exp: number }>({ max: 20_000 });
   return {
-    issue: (sessionId, now) =>
+    issue: async (sessionId, now) =>
       new SignJWT()
         .setProtectedHeader({ alg: 'HS256' })
         .setSubject(sessionId)
         .setExpirationTime(Math.floor(now.getTime() / 1000) + LIFETIME_SECONDS)
-        .sign(key),
+        .sign(await key),
 
     async verify(token, now) {
       let claims = verified.get(token);
       if (!claims) {
         const options = { algorithms: ['HS256'], currentDate: now };
-        const result = await jwtVerify<{ sub: string; exp: number }>(token, key, options).catch(() => null);
+        const result = await jwtVerify<{ sub: string; exp: number }>(token, await key, options).catch(
+          () => null,
+        );
         if (!result) return null;
         verified.set(token, (claims = result.payload));
       }

@@ -1,4 +1,3 @@
-import { constants } from 'node:zlib';
 import { notFound } from '@docflow/domain';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
@@ -6,6 +5,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { brotliOptions } from './compression';
 import { refusalFor, Throttled } from './failures';
 import type { Services } from './services';
 
@@ -50,7 +50,7 @@ export async function createHttpServer({ settings, log }: Services): Promise<Fas
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+    brotliOptions,
   });
   await app.register(swagger, {
     openapi: {

@@ -1,8 +1,7 @@
 import type { AuditAction, NotificationKind } from '@docflow/domain';
 import { sql } from 'kysely';
-import type { Db } from '../db/connect';
 import { newId } from '../db/ids';
-import { forRows, runTogether, type Statement } from '../db/statements';
+import { forRows, together, type Statement } from '../db/statements';
 import { refreshInboxesOfDocuments } from '../inbox/refresh';
 import { subjects, type FeedEntry } from '../sync/feed';
 
@@ -65,9 +64,9 @@ export class Outbox {
     return [...this.feed.values()].map((entry) => entry.audience);
   }
 
-  flush(db: Db, now: Date): Promise<void> {
+  statementsAt(now: Date): Statement[] {
     const at = now.toISOString();
-    return runTogether(db, [
+    return together([
       ...refreshInboxesOfDocuments([...this.inboxes.values()]),
       ...this.statements,
       ...forRows(

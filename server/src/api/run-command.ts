@@ -64,30 +64,35 @@ export function runCommand(services: Services, endpoint: Command, request: Comma
   const { userId, key } = request;
   const subject = request.id ?? endpoint.subject?.(request.raw);
   const turns = [key && `${userId} ${key}`, subject].filter((name) => name !== undefined);
-  return transact(services, { lock: endpoint.lock, turns }, async (transaction) => {
-    const { db, outbox, now, takeTurn } = transaction;
-    // Read again behind the lock: a deactivation or a move may have committed since the token was checked.
-    const { account, extra } = await loadAccount<{ tick: number; kept: Kept | null }>(
+  // Read again behind the lock: a deactivation or a move may have committed since the token was checked.
+  const first = (db: Db): ReturnType<typeof loadAccount<{ tick: number; kept: Kept | null }>> =>
+    loadAccount(
       db,
       request.sessionId,
       sql`json_build_object('tick', ${nextTick}, 'kept', (
         select json_build_object('fingerprint', fingerprint, 'recordId', record_id)
         from idempotency_keys where user_id = u.id and key = ${key ?? null}))`,
     );
-    const call = callOf(endpoint, contextOf(services, db, account, now), request);
-    const fingerprint = key === undefined ? undefined : fingerprintOf(endpoint, request);
-    if (extra.kept) {
-      if (extra.kept.fingerprint !== fingerprint)
-        throw new Refusal(422, 'key_reused', 'This Idempotency-Key was already used for a different call');
-      return repeat(endpoint, call, extra.kept.recordId);
-    }
+  return transact(
+    services,
+    { lock: endpoint.lock, turns, first },
+    async (transaction, { account, extra }) => {
+      const { db, outbox, now } = transaction;
+      const call = callOf(endpoint, contextOf(services, db, account, now), request);
+      const fingerprint = key === undefined ? undefined : fingerprintOf(endpoint, request);
+      if (extra.kept) {
+        if (extra.kept.fingerprint !== fingerprint)
+          throw new Refusal(422, 'key_reused', 'This Idempotency-Key was already used for a different call');
+        return repeat(endpoint, call, extra.kept.recordId);
+      }
 
-    const reply = await endpoint.run({ ...call, outbox, takeTurn, tick: extra.tick });
-    if (key !== undefined) {
-      const recordId = (reply as { id?: string } | undefined)?.id ?? null;
-      outbox.defer(sql`insert into idempotency_keys (user_id, key, fingerprint, record_id, at)
+      const reply = await endpoint.run({ ...call, ...transaction, tick: extra.tick });
+      if (key !== undefined) {
+        const recordId = (reply as { id?: string } | undefined)?.id ?? null;
+        outbox.defer(sql`insert into idempotency_keys (user_id, key, fingerprint, record_id, at)
         values (${userId}, ${key}, ${fingerprint}, ${recordId}, ${now.toISOString()})`);
-    }
-    return reply;
-  });
+      }
+      return reply;
+    },
+  );
 }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Db } from '../db/connect';
+import { withPipeline, type Pipeline } from '../db/pipeline';
 import { Outbox } from './outbox';
 import type { Services } from './services';
 
@@ -10,12 +11,11 @@ import type { Services } from './services';
  */
 export type Lock = 'shared' | 'people';
 
-export interface Transaction {
-  db: Db;
+export interface Transaction extends Pick<Pipeline, 'db' | 'send'> {
   outbox: Outbox;
   now: Date;
-  /** Waits for other writes that have taken this name, such as a document's id, and keeps it until the commit. */
-  takeTurn(name: string): Promise<void>;
+  /** What follows waits for other writes that have taken this name, such as a document's id. */
+  takeTurn(name: string): void;
 }
 
 export interface Write extends Transaction {
@@ -28,11 +28,18 @@ export const nextTick = sql<number>`nextval('ticks')`;
 const takingTurn = (name: string): string =>
   `pg_advisory_xact_lock(${createHash('sha256').update(name).digest().readIntBE(0, 6)})`;
 
-/** Runs one write. `turns` are taken in the round trip that begins it. */
-export async function transact<Result>(
+interface Beginning<First> {
+  lock?: Lock | undefined;
+  turns?: string[];
+  /** A read to make behind the locks, in the round trip that takes them. */
+  first?: (db: Db) => Promise<First>;
+}
+
+/** Runs one write. */
+export async function transact<Result, First = undefined>(
   services: Services,
-  { lock, turns = [] }: { lock?: Lock | undefined; turns?: string[] },
-  work: (transaction: Transaction) => Promise<Result>,
+  { lock, turns = [], first }: Beginning<First>,
+  work: (transaction: Transaction, first: First) => Promise<Result>,
 ): Promise<Result> {
   const outbox = new Outbox();
   const taken = new Set(turns);
@@ -40,22 +47,25 @@ export async function transact<Result>(
     `pg_advisory_xact_lock${lock === 'people' ? '' : '_shared'}(1, 1)`,
     ...turns.map(takingTurn),
   ];
-  const result = await services.db.connection().execute(async (db) => {
-    const run = (text: string): Promise<unknown> => db.executeQuery(CompiledQuery.raw(text));
-    const takeTurn = async (name: string): Promise<void> => {
-      if (lock !== 'people' && !taken.has(name)) await run(`select ${takingTurn(name)}`);
+  const result = await withPipeline(services.db, async ({ db, send, settled }) => {
+    const takeTurn = (name: string): void => {
+      if (lock !== 'people' && !taken.has(name)) send(`select ${takingTurn(name)}`);
       taken.add(name);
     };
     try {
-      await run(`begin isolation level read committed; select ${locks.join()}`);
+      send(`begin isolation level read committed; select ${locks.join()}`);
+      const [read] = await Promise.all([first?.(db), settled()]);
       const now = services.clock();
-      const value = await work({ db, outbox, now, takeTurn });
-      await outbox.flush(db, now);
-      await run('commit');
+      const value = await work({ db, outbox, now, send, takeTurn }, read as First);
+      outbox.statementsAt(now).forEach(send);
+      // After a failure PostgreSQL takes this as a rollback, and `settled` throws that failure.
+      send('commit');
+      await settled();
       return value;
     } catch (error) {
       // A connection too broken to roll back is dropped by the pool, and the first error says why.
-      await run('rollback').catch(() => {});
+      await sql`rollback`.execute(db).catch(() => {});
+      await settled();
       throw error;
     }
   });

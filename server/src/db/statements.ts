@@ -1,11 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from './connect';
 
 export type Statement = RawBuilder<unknown>;
 
 /** Rows as a table in one parameter, so that a statement's text is the same for any number of them. */
 export const rowsOf = (rows: object[], columns: string): Statement =>
   sql`json_to_recordset(${JSON.stringify(rows)}::json) as t(${sql.raw(columns)})`;
+
+/** A table with the one column `id`. */
+export const idsTable = (ids: string[]): Statement => sql`(select unnest(${ids}::text[]) collate "C" as id)`;
 
 /** The statement for these rows, or none when there are none. */
 export const forRows = (
@@ -15,13 +17,12 @@ export const forRows = (
 ): Statement[] => (rows.length > 0 ? [make(rowsOf(rows, columns))] : []);
 
 /**
- * Runs writes in one round trip. Statement `n` is named `sn` for later ones to select from.
+ * Joins writes into one statement, or none when there are none. Statement `n` is named `sn` for later ones to select from.
  * They do not see each other's changes, and no two may change one row.
  */
-export async function runTogether(db: Db, statements: Statement[]): Promise<void> {
-  if (statements.length === 0) return;
+export function together(statements: Statement[]): Statement[] {
   const named = statements.map((statement, index) => sql`${sql.raw(`s${index}`)} as (${statement})`);
-  await sql`with ${sql.join(named)} select`.execute(db);
+  return named.length > 0 ? [sql`with ${sql.join(named)} select`] : [];
 }
 
 /** A LIKE pattern that finds folded text anywhere, with `%` and `_` taken literally. */

@@ -1,7 +1,7 @@
 import { documentRowSchema, limits, pageOf } from '@docflow/domain';
 import { sql } from 'kysely';
 import { query } from '../api/endpoint';
-import { documentPage, type StoredRow } from '../inbox/rows';
+import { documentPage, storedRows, type StoredRow } from '../inbox/rows';
 import { canRead, showDocument } from './load';
 
 export const getThread = query({
@@ -26,12 +26,8 @@ export const getThread = query({
           select from custodies
           where document_id = link.reply and org_id = ${actor.orgId} and data ->> 'knowsReplyTo' = 'true')
       )
-      select c.summary, c.state, coalesce(i.rank, c.rank) as rank, i.rank is not null as waiting, s.at as "sentAt", '' as key
-      from thread t join documents d using (id)
-      join custodies c on c.document_id = t.id and c.org_id = ${actor.orgId}
-      left join inbox i on i.document_id = t.id and i.user_id = ${actor.id}
-      left join sent s on s.document_id = t.id and s.user_id = ${actor.id}
-      order by d.facts ->> 'createdAt', d.ref_no limit ${limits.pageMax}`.execute(db);
+      ${storedRows(actor, sql`(select id, ref_no, facts from thread join documents using (id))`, sql`''`)}
+      order by listed.facts ->> 'createdAt', listed.ref_no limit ${limits.pageMax}`.execute(db);
     return documentPage(rows, limits.pageMax, call.today);
   },
 });

@@ -30,7 +30,7 @@ type Locking = Transaction & { actor: { id: string } };
 
 /** Locks documents and reads them whole. The lock comes first, so that the read sees the last write to each. */
 export async function lockDocuments({ db, actor, takeTurn }: Locking, ids: string[]): Promise<Loaded[]> {
-  for (const id of ids) await takeTurn(id);
+  ids.forEach(takeTurn);
   return load(db, ids, actor.id, null);
 }
 
@@ -70,4 +70,4 @@ export const reaches = (account: Account, audiences = readingAudiences(account))
 /** The domain's `readerOf` in SQL, for lists. `inFull` leaves out those who read through a task alone. */
 export const canRead = (account: Account, documentId: string, inFull = false): Statement =>
   sql`exists (select from access where document_id = ${sql.ref(documentId)} and ${reaches(account)}
-    ${inFull ? sql`and not task_only` : sql``})`;
+    ${inFull ? sql`and not task_only` : sql``} offset 0)`;

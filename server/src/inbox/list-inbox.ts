@@ -17,7 +17,7 @@ export const listInbox = query({
     const input = call.input();
     if (input.tab === 'tasks') return listOwnTasks(call, input);
     const after = keyAfter(input.cursor, /^\d[\w-]+$/) ?? '';
-    const listing = { ...input, after, limit: input.limit + 1, matches: await findMatches(call, input.q) };
+    const listing = { ...input, after, matches: await findMatches(call, input.q) };
     const rows = await (input.tab === 'sent' ? listSent : listWaiting)(call, listing);
     return documentPage(rows, input.limit, call.today);
   },

@@ -31,7 +31,7 @@ const wanted = (pairs: Statement): Statement => sql`
     from ${pairs} where a.waiting or a.revision > 0 group by a.document_id, a.org_id, m.user_id
   ) entry where waiting or revision > seen`;
 
-/** Statements for the head of `runTogether`, which names the first one `s0`. */
+/** Statements for the head of `together`, which names the first one `s0`. */
 export function refreshInboxesOfDocuments(custodies: { documentId: string; orgId: string }[]): Statement[] {
   if (custodies.length === 0) return [];
   const table = rowsOf(custodies, '"documentId" id, "orgId" id');

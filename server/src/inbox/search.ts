@@ -23,9 +23,9 @@ export function gramsOf(orgId: string, folded: string): number[] {
 }
 
 export interface Matches {
-  /** The organization's custodies to list from: all of them, or just the few that match. */
-  custodies: Statement;
-  /** The search, on such a row named `c`. */
+  /** The matching documents, when they are few; otherwise null. */
+  ids: string[] | null;
+  /** The search, on a `custodies` row named `c`. */
   condition: Statement;
 }
 
@@ -34,18 +34,15 @@ export async function findMatches(
   q: string | undefined,
 ): Promise<Matches> {
   const needle = foldText(q ?? '');
-  if (!needle) return { custodies: sql`custodies`, condition: sql`true` };
+  if (!needle) return { ids: null, condition: sql`true` };
 
   const grams = gramsOf(orgId, needle);
   const narrowed = grams.length > 0 ? sql`grams @> ${grams}` : sql`org_id = ${orgId}`;
   const { rows } = await sql<{ id: string }>`
     select document_id as id from (select document_id, org_id, text from searchable where ${narrowed} offset 0) candidate
-    where org_id = ${orgId} and text like ${containing(needle)} limit ${FEW + 1}`.execute(db);
-  if (rows.length > FEW)
-    return { custodies: sql`custodies`, condition: sql`c.search_text like ${containing(needle)}` };
+    where org_id = ${orgId} and text like ${containing(needle)} limit ${sql.lit(FEW + 1)}`.execute(db);
   return {
-    custodies: sql`(select found.* from unnest(${rows.map((row) => row.id)}::text[]) id
-      cross join lateral (select * from custodies where document_id = id and org_id = ${orgId} offset 0) found)`,
-    condition: sql`true`,
+    ids: rows.length > FEW ? null : rows.map((row) => row.id),
+    condition: sql`c.search_text like ${containing(needle)}`,
   };
 }

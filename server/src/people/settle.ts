@@ -1,7 +1,7 @@
 import { audiencesOf, renameHolder, rescue, standInRule, type Change, type Colleague } from '@docflow/domain';
 import { sql } from 'kysely';
 import type { Db } from '../db/connect';
-import { forRows, runTogether } from '../db/statements';
+import { forRows, together } from '../db/statements';
 import { lockDocuments } from '../documents/load';
 import { beginChange, saveChanges, type MemberWrite } from '../documents/save';
 import { rebuildInboxesOfUsers } from '../inbox/refresh';
@@ -87,7 +87,7 @@ export async function settlePeople(write: MemberWrite): Promise<void> {
 
   const columns =
     'id id, "actsAsClerk" boolean, "actsAsManager" boolean, former jsonb, joined text[], "left" text[]';
-  await runTogether(db, [
+  together([
     ...forRows(
       changed,
       columns,
@@ -102,7 +102,7 @@ export async function settlePeople(write: MemberWrite): Promise<void> {
       where m.user_id = t.id and m.audience = any(t."left")`,
     ),
     ...forRows(changed, columns, (rows) => sql`insert into members select unnest(joined), id from ${rows}`),
-  ]);
+  ]).forEach(write.send);
   for (const { id } of changed) outbox.publish({ audience: id, subject: subjects.profile });
 
   const rescues = rescuer(write, staff);

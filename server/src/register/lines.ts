@@ -10,7 +10,9 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../api/endpoint';
 import { keyAfter, pageFrom } from '../api/paging';
+import { idsTable } from '../db/statements';
 import { canRead } from '../documents/load';
+import { custodyOf } from '../inbox/rows';
 import { findMatches } from '../inbox/search';
 
 interface Row extends Pick<RegisterLine, 'direction' | 'party' | 'readable'> {
@@ -27,6 +29,9 @@ export async function loadLines(context: Context, query: RegisterQuery): Promise
   const startOf = (startYear: number): Date => new Date(new TZDate(startYear, 0, 1, timeZone).getTime());
   const [time, number] = keyAfter(query.cursor, /^\d{1,14} [\w-]+$/)?.split(' ') ?? [];
   const matches = await findMatches(context, query.q);
+  const custodies = matches.ids
+    ? sql`${idsTable(matches.ids)} found cross join lateral ${custodyOf(actor, 'found.id')} c`
+    : sql`custodies c`;
   const conditions = [
     sql`org_id = ${actor.orgId} and register_at is not null`,
     year && sql`register_at >= ${startOf(year)} and register_at < ${startOf(year + 1)}`,
@@ -38,7 +43,7 @@ export async function loadLines(context: Context, query: RegisterQuery): Promise
     select summary, at, number, direction, party, ${canRead(actor, 'line.document_id')} as readable from (
       select document_id, summary, register_at as at, register_number as number,
         register_direction as direction, register_party as party
-      from ${matches.custodies} c where ${sql.join(conditions.filter(Boolean), sql` and `)}
+      from ${custodies} where ${sql.join(conditions.filter(Boolean), sql` and `)}
       order by register_at desc, register_number desc limit ${limit + 1}
     ) line order by at desc, number desc`.execute(db);
   return pageFrom(
