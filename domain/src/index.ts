@@ -30,6 +30,7 @@ export * from './people/comments';
 export * from './people/notifications';
 export * from './people/organizations';
 export * from './people/rights';
+export * from './sync/columns';
 export * from './sync/protocol';
 export * from './tasks/shapes';
 export * from './timeline/entries';

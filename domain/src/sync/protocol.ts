@@ -7,6 +7,7 @@ import { commentSchema } from '../people/comments';
 import { notificationPageSchema } from '../people/notifications';
 import { organizationSchema } from '../people/organizations';
 import { taskSchema } from '../tasks/shapes';
+import { documentTableSchema, fromDocumentTable } from './columns';
 
 /** How much a fresh sync brings to a device. */
 export const workingSet = {
@@ -76,6 +77,9 @@ const changesSchema = z.object({
   me: userProfileSchema.optional(),
   organization: organizationSchema.optional(),
   documents: z.array(documentBundleSchema).optional().describe('Each replaces the stored one'),
+  documentTable: documentTableSchema
+    .optional()
+    .describe('In place of `documents` on the later pages of a fresh sync, as one list per field'),
   comments: z
     .array(commentSchema)
     .optional()
@@ -86,6 +90,10 @@ const changesSchema = z.object({
   dropTasks: z.array(z.string()).optional(),
 });
 export type Changes = z.infer<typeof changesSchema>;
+
+/** The documents that a pull brings, in either form. */
+export const pulledDocuments = ({ documents = [], documentTable }: Changes): DocumentBundle[] =>
+  documentTable ? fromDocumentTable(documentTable) : documents;
 
 export const syncResponseSchema = changesSchema.extend({ results: z.array(syncResultSchema) });
 export type SyncResponse = z.infer<typeof syncResponseSchema>;

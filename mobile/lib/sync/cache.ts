@@ -1,5 +1,6 @@
 // What the server has confirmed. Queued actions are never written into it, so a refusal needs no undo.
 import {
+  pulledDocuments,
   workingSet,
   type Changes,
   type DocumentBundle,
@@ -82,16 +83,17 @@ function changedEntries(before: Entries, changes: Changes, mark: string, sweep: 
 export function applyChanges(cache: Cache, changes: Changes, newMark: () => string): Cache {
   const mark = changes.reset ? newMark() : cache.mark;
   const fresh = changes.reset ? { done: 0, total: changes.total ?? 0 } : cache.fresh;
-  const arrived = changes.documents?.length ?? 0;
+  const documents = pulledDocuments(changes);
   return {
     cursor: changes.cursor,
     mark,
-    fresh: fresh && changes.more ? { ...fresh, done: Math.min(fresh.total, fresh.done + arrived) } : null,
+    fresh:
+      fresh && changes.more ? { ...fresh, done: Math.min(fresh.total, fresh.done + documents.length) } : null,
     partial: changes.reset ? Boolean(changes.partial) : cache.partial,
     lastSyncAt: cache.lastSyncAt,
     me: changes.me ?? cache.me,
     organization: changes.organization ?? cache.organization,
     notifications: changes.notifications ?? cache.notifications,
-    entries: changedEntries(cache.entries, changes, mark, fresh !== null && !changes.more),
+    entries: changedEntries(cache.entries, { ...changes, documents }, mark, fresh !== null && !changes.more),
   };
 }

@@ -1,4 +1,4 @@
-import type { Changes } from '@docflow/domain';
+import { toDocumentTable, type Changes } from '@docflow/domain';
 import { isMember, type Account } from '../accounts/account';
 import type { Context } from '../api/endpoint';
 import { loadNotifications } from '../notifications/list-notifications';
@@ -40,8 +40,14 @@ async function continueFrom(context: Context<Account>, cursor: Cursor): Promise<
   const member = asMember(context);
   if (fresh) {
     if (!member || !(await markHolds(context.db, mark))) return null;
-    const { changes, next } = await pullFresh(member, fresh);
-    return { changes, cursor: { mark, ...(next && { fresh: next }) } };
+    const {
+      changes: { documents = [], ...rest },
+      next,
+    } = await pullFresh(member, fresh);
+    return {
+      changes: { documentTable: toDocumentTable(documents), ...rest },
+      cursor: { mark, ...(next && { fresh: next }) },
+    };
   }
 
   const feed = await readFeed(context, cursor, SUBJECTS_A_PAGE + 1);

@@ -1,6 +1,7 @@
 // The full run is `npm run test:crash`, which sets CRASH_KILLS to 20.
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
+import { pulledDocuments } from '@docflow/domain';
 import { expect, test, vi } from 'vitest';
 import { runSql } from '../support/cluster';
 import { docflow, newInstallation, postmasterPid, startDocflow } from '../support/docflow';
@@ -87,7 +88,7 @@ function startWork({ clerk, manager }: Office) {
   async function pull() {
     const changes = await post(manager, '/sync', { cursor: device.cursor });
     if (changes.reset && device.cursor) device.resets++;
-    for (const { document } of changes.documents ?? []) device.states.set(document.id, document.state);
+    for (const { document } of pulledDocuments(changes)) device.states.set(document.id, document.state);
     device.cursor = changes.cursor;
     await (changes.more ? pull() : pause(50));
   }

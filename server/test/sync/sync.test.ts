@@ -1,3 +1,4 @@
+import { pulledDocuments } from '@docflow/domain';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { restartSync } from '../../src/sync/epoch';
@@ -26,7 +27,7 @@ async function catchUp(person: Client, cursor?: string) {
   return {
     pages,
     cursor: pages.at(-1).cursor as string,
-    ids: all('documents').map(({ document }) => document.id),
+    ids: pages.flatMap(pulledDocuments).map(({ document }) => document.id),
     comments: all('comments'),
     dropped: all('dropDocuments'),
   };
