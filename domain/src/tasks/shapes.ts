@@ -55,7 +55,6 @@ export const taskInput = z.object({
   priority: priorityField,
   documentId: idField().nullish(),
 });
-export type TaskInput = z.output<typeof taskInput>;
 
 export const taskChangeInput = z
   .object({ state: z.enum(taskStates), assigneeId, dueDate: dateField, actedAt: actedAtField })

@@ -77,7 +77,8 @@ async function answer(
     : runDirectly(endpoint, call as QueryCall<Account>));
   if (reply.sent) return reply;
   reply.code(endpoint.status ?? 200);
-  if (result instanceof JsonText) return reply.type('application/json; charset=utf-8').send(result.text);
+  if (result instanceof JsonText)
+    return reply.type('application/json; charset=utf-8').send(Buffer.from(result.text));
   return reply.send(endpoint.status === 204 ? undefined : result);
 }
 

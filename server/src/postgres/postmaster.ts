@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
+import { totalmem } from 'node:os';
 import { dirname, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { flush } from '../files/flush';
@@ -15,6 +16,8 @@ const POLL_MS = 25;
 const START_ATTEMPTS = 10;
 const RETRY_MS = 500;
 
+const MEMORY_MB = Math.min(totalmem(), process.constrainedMemory() || Infinity) / 2 ** 20;
+
 const CONFIGURATION = {
   listen_addresses: '',
   // Inside the cluster's own folder, whose permissions are what keeps other users out.
@@ -25,7 +28,10 @@ const CONFIGURATION = {
   full_page_writes: 'on',
   jit: 'off',
   random_page_cost: '1.1',
-  shared_buffers: '256MB',
+  shared_buffers: `${Math.round(Math.min(Math.max(MEMORY_MB / 16, 128), 2_048))}MB`,
+  // Each checkpoint makes the next write to a page log all of it, so they should be rare.
+  max_wal_size: '4GB',
+  checkpoint_timeout: '15min',
   work_mem: '16MB',
   // Errors quote rows and parameters. This level leaves them out and keeps starts, stops and crashes.
   log_min_messages: 'log',
