@@ -1,4 +1,4 @@
-// Many documents as one list per field. Like values then sit together, and compress about a third smaller.
+// Many documents as one list per field. Like values then sit together, and compress about a quarter smaller.
 import { z } from 'zod';
 import type { DocumentBundle } from './protocol';
 

@@ -40,7 +40,6 @@ export const syncInput = z.object({
     .max(limits.syncActions, `A sync request has at most ${limits.syncActions} actions`)
     .nullish(),
 });
-export type SyncRequest = z.infer<typeof syncInput>;
 
 export const syncWaitInput = z.object({ cursor: cursorField });
 
@@ -79,7 +78,7 @@ const changesSchema = z.object({
   documents: z.array(documentBundleSchema).optional().describe('Each replaces the stored one'),
   documentTable: documentTableSchema
     .optional()
-    .describe('In place of `documents` on the later pages of a fresh sync, as one list per field'),
+    .describe('In place of `documents` when there are more than 50, as one list per field'),
   comments: z
     .array(commentSchema)
     .optional()

@@ -1,4 +1,4 @@
-import { toDocumentTable, type Changes } from '@docflow/domain';
+import { limits, toDocumentTable, type Changes } from '@docflow/domain';
 import { isMember, type Account } from '../accounts/account';
 import type { Context } from '../api/endpoint';
 import { loadNotifications } from '../notifications/list-notifications';
@@ -40,14 +40,8 @@ async function continueFrom(context: Context<Account>, cursor: Cursor): Promise<
   const member = asMember(context);
   if (fresh) {
     if (!member || !(await markHolds(context.db, mark))) return null;
-    const {
-      changes: { documents = [], ...rest },
-      next,
-    } = await pullFresh(member, fresh);
-    return {
-      changes: { documentTable: toDocumentTable(documents), ...rest },
-      cursor: { mark, ...(next && { fresh: next }) },
-    };
+    const { changes, next } = await pullFresh(member, fresh);
+    return { changes, cursor: { mark, ...(next && { fresh: next }) } };
   }
 
   const feed = await readFeed(context, cursor, SUBJECTS_A_PAGE + 1);
@@ -66,11 +60,20 @@ async function continueFrom(context: Context<Account>, cursor: Cursor): Promise<
   };
 }
 
+function compact(changes: Pulled['changes']): Pulled['changes'] {
+  const { documents = [], ...rest } = changes;
+  return documents.length > limits.page ? { ...rest, documentTable: toDocumentTable(documents) } : changes;
+}
+
 /** The next changes for a device, past its cursor or afresh. */
 export async function pull(context: Context<Account>, sealed: string | null | undefined): Promise<Changes> {
   const from = openCursor(context, sealed);
   const { changes, cursor } = (from && (await continueFrom(context, from))) ?? (await startAfresh(context));
   // A last page leads only to the mark of the first, and this very request's actions may lie past that.
   const paged = [from, cursor].some((position) => position?.fresh ?? position?.window);
-  return { ...changes, cursor: sealCursor(context, cursor), more: paged && (await hasNews(context, cursor)) };
+  return {
+    ...compact(changes),
+    cursor: sealCursor(context, cursor),
+    more: paged && (await hasNews(context, cursor)),
+  };
 }

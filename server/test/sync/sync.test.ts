@@ -173,12 +173,12 @@ describe('pull', () => {
     const firstPages = [await admin.post('/sync', {}), await admin.post('/sync', { cursor })];
     expect(firstPages).toMatchObject([
       { reset: true, total: 520, more: true, documents: { length: 50 } },
-      { more: true, documents: { length: 500 } },
+      { more: true, documentTable: { count: 500 } },
     ]);
     const meanwhile = await draft(admin, { deadline: '2999-01-01' });
     for (const first of firstPages) {
       const ids = [
-        ...first.documents.map(({ document }: any) => document.id),
+        ...pulledDocuments(first).map(({ document }) => document.id),
         ...(await catchUp(admin, first.cursor)).ids,
       ];
       expect(ids.sort()).toEqual([...made, meanwhile].map(({ id }) => id).sort());
