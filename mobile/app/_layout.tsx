@@ -32,7 +32,7 @@ export default function RootLayout(): ReactElement {
       <AppTheme>
         <QueryClientProvider client={queryClient}>
           {isSecurePage ? <SyncHost /> : <InsecureNotice />}
-          {ready && <Stack screenOptions={{ headerShown: false }} />}
+          {ready && isSecurePage && <Stack screenOptions={{ headerShown: false }} />}
           <Overlays />
         </QueryClientProvider>
       </AppTheme>
