@@ -73,8 +73,8 @@ export function InboxRows<Row extends { id: string }>({
       onEndReached={list.loadMore}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={7}
-      maxToRenderPerBatch={3}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       windowSize={5}
       contentContainerStyle={styles.content}

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { typography, type ColorName, type TextVariant, type Weight } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { fonts } from '@/lib/fonts/inter';
@@ -18,6 +23,22 @@ export function textStyle(variant: TextVariant, weight?: Weight): TextStyle {
   return { fontSize, lineHeight, ...fonts[weight ?? usual] };
 }
 
+// A browser gets these as classes; a style made while drawing is compiled again for every text.
+const looks = new Map<string, TextStyle>();
+
+function lookOf(
+  variant: TextVariant,
+  weight: Weight | undefined,
+  color: string,
+  textAlign: TextStyle['textAlign'],
+): TextStyle {
+  const key = `${variant} ${weight} ${color} ${textAlign}`;
+  const look =
+    looks.get(key) ?? StyleSheet.create({ look: { ...textStyle(variant, weight), color, textAlign } }).look;
+  looks.set(key, look);
+  return look;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -32,7 +53,7 @@ export function Text({
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      style={[textStyle(variant, weight), { color: colors[color], textAlign: align }, style]}
+      style={[lookOf(variant, weight, colors[color], align), style]}
     />
   );
 }
