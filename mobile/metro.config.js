@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// Metro's cache is shared by the whole machine, and a 'use dom' component is cached with its absolute path.
+config.cacheVersion = __dirname;
 // pdf.js's worker, decoders and fonts are shipped as they are, and read when a PDF needs them.
 config.resolver.assetExts.push('woff2', 'worker.min.mjs', 'wasm', 'pfb');
 
