@@ -1,14 +1,15 @@
-import { isReminderDue, unfinishedTaskStates, type TaskRow } from '@docflow/domain';
+import { isReminderDue, type TaskRow } from '@docflow/domain';
 import { sql } from 'kysely';
 import type { Services } from '../api/services';
 import { transact, type Transaction } from '../api/transaction';
+import { isUnfinished } from './list-tasks';
 
 type Candidate = Pick<TaskRow, 'id' | 'dueDate'> & { timeZone: string };
 
 const TASKS_A_WRITE = 200;
 
 const pair = sql`(t.assignee_id || ' ' || to_char(t.due_date, 'YYYY-MM-DD'))`;
-const awaitsReminder = sql`t.state = any(${unfinishedTaskStates}) and ${pair} <> all(t.reminded)
+const awaitsReminder = sql`${isUnfinished} and ${pair} <> all(t.reminded)
   and exists (select from members where audience = t.assignee_id)`;
 
 /** Reminds the assignees of those tasks whose time has come. The row's own mark makes it once only. */
@@ -28,7 +29,7 @@ export async function sendReminders(services: Services): Promise<void> {
   // No zone's tomorrow is later than two days after the date in UTC.
   const { rows } = await sql<Candidate>`
     select t.id, t.due_date as "dueDate", o.time_zone as "timeZone" from tasks t join organizations o on o.id = t.org_id
-    where t.state in ('open', 'in_progress') and t.due_date <= ${services.clock().toISOString().slice(0, 10)}::date + 2
+    where t.due_date <= ${services.clock().toISOString().slice(0, 10)}::date + 2
       and ${awaitsReminder}`.execute(services.db);
   while (rows.length > 0) {
     const batch = rows.splice(0, TASKS_A_WRITE);
