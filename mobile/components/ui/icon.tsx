@@ -1,9 +1,10 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { size as sizes, type ColorName } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { ICON_FAMILY, iconCodes } from '@/lib/fonts/icons';
+import { Text } from './text';
 
-export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+export type IconName = keyof typeof iconCodes;
 
 interface IconProps {
   name: IconName;
@@ -11,16 +12,23 @@ interface IconProps {
   size?: number;
 }
 
+const squares = new Map<number, TextStyle>();
+
+function squareOf(side: number): TextStyle {
+  const square =
+    squares.get(side) ??
+    StyleSheet.create({
+      square: { fontFamily: ICON_FAMILY, fontSize: side, lineHeight: side, width: side, height: side },
+    }).square;
+  squares.set(side, square);
+  return square;
+}
+
 /** Decoration only: the text or the control beside it carries the meaning. */
 export function Icon({ name, color = 'textMuted', size = sizes.icon }: IconProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <MaterialIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={colors[color]}
-      style={{ width: size, height: size, lineHeight: size }}
-    />
+    <Text aria-hidden selectable={false} allowFontScaling={false} color={color} style={squareOf(size)}>
+      {String.fromCodePoint(iconCodes[name])}
+    </Text>
   );
 }

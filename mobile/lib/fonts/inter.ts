@@ -4,6 +4,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
 import type { Weight } from '@/constants/theme';
+import { ICON_FAMILY, iconFont } from './icons';
 
 export const fonts: Record<Weight, Pick<TextStyle, 'fontFamily' | 'fontWeight'>> = {
   regular: { fontFamily: 'Inter_400Regular' },
@@ -13,6 +14,11 @@ export const fonts: Record<Weight, Pick<TextStyle, 'fontFamily' | 'fontWeight'>>
 
 /** A font that fails to load leaves the system's in its place. */
 export function useFontsSettled(): boolean {
-  const [loaded, error] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+  const [loaded, error] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    [ICON_FAMILY]: iconFont,
+  });
   return loaded || error !== null;
 }

@@ -5,6 +5,7 @@ import latin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff
 import vietnamese from '@fontsource-variable/inter/files/inter-vietnamese-wght-normal.woff2';
 import type { TextStyle } from 'react-native';
 import type { Weight } from '@/constants/theme';
+import { ICON_FAMILY, iconFont } from './icons';
 
 // A browser fetches a subset only when the page shows one of its letters. It tries the last one first.
 const subsets: [url: string, unicodeRange: string][] = [
@@ -20,6 +21,9 @@ for (const [url, unicodeRange] of subsets) {
     new FontFace('Inter', `url("${url}")`, { unicodeRange, weight: '100 900', display: 'swap' }),
   );
 }
+
+// No other font has these letters, so an icon stays blank until its own arrives.
+document.fonts.add(new FontFace(ICON_FAMILY, `url("${iconFont}")`, { display: 'block' }));
 
 const fontFamily = 'Inter, system-ui, sans-serif';
 
