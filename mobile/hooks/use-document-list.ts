@@ -1,5 +1,4 @@
 import {
-  byDocumentOrder,
   coversEverything,
   listDocuments,
   workingSet,
@@ -7,8 +6,8 @@ import {
   type InboxFilters,
 } from '@docflow/domain';
 import { useMemo } from 'react';
+import { orderedDocuments } from '@/lib/documents/ordered';
 import { queuedReads } from '@/lib/sync/actions';
-import { documentsIn } from '@/lib/sync/cache';
 import { withRead } from '@/lib/sync/reading';
 import { useCache } from '@/stores/cache-store';
 import { useQueue } from '@/stores/queue-store';
@@ -22,9 +21,7 @@ export function useDocumentList(tab: 'documents' | 'sent', filters: InboxFilters
   const { state, priority, overdue, q } = filters;
   const today = useToday();
   const reads = useQueue(queuedReads);
-  const entries = useCache((cache) => cache.entries);
-  // Sorted once here, so that each keystroke of a search finds its rows already in order.
-  const local = useMemo(() => documentsIn(entries).sort(byDocumentOrder), [entries]);
+  const local = useCache(({ entries }) => orderedDocuments(entries));
   const sentIsCut = useMemo(() => local.filter((row) => row.sentAt).length >= workingSet.sent, [local]);
   const searching = coversEverything(filters);
   const sentLacks = !sentIsCut ? 'nothing' : priority || overdue ? 'any' : 'older';

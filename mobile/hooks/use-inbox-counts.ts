@@ -1,7 +1,8 @@
 import { listTasks } from '@docflow/domain';
 import { useMemo } from 'react';
+import { orderedDocuments } from '@/lib/documents/ordered';
 import { queuedReads } from '@/lib/sync/actions';
-import { documentsIn, tasksIn } from '@/lib/sync/cache';
+import { tasksIn } from '@/lib/sync/cache';
 import { withRead } from '@/lib/sync/reading';
 import { useCache } from '@/stores/cache-store';
 import { useQueue } from '@/stores/queue-store';
@@ -15,7 +16,7 @@ export function useInboxCounts(): { unreadDocuments: number; openTasks: number }
   const entries = useCache((cache) => cache.entries);
   return useMemo(
     () => ({
-      unreadDocuments: documentsIn(entries).filter((row) => row.waiting && withRead(row, reads).unread)
+      unreadDocuments: orderedDocuments(entries).filter((row) => row.waiting && withRead(row, reads).unread)
         .length,
       openTasks: listTasks(tasksIn(entries), userId, {}, today).length,
     }),

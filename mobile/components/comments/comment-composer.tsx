@@ -2,7 +2,7 @@ import { commentInput } from '@docflow/domain';
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, FormError, FormText, SubmitButton } from '@/components/ui';
+import { Button, Column, FormError, FormText } from '@/components/ui';
 import { useFormDraft } from '@/hooks/use-form-draft';
 import { useSchemaForm, useSubmit } from '@/hooks/use-schema-form';
 import type { Subject } from '@/lib/sync/actions';
@@ -28,8 +28,8 @@ export function CommentComposer({ subject, ref }: { subject: Subject; ref?: Ref<
     <Column gap="sm">
       <FormText control={form.control} name="text" label={t('comments.label')} multiline />
       <FormError control={form.control} />
-      <SubmitButton
-        control={form.control}
+      {/* No spinner: the device stores a comment sooner than it could draw one. */}
+      <Button
         label={t('comments.send')}
         variant="secondary"
         icon="send"

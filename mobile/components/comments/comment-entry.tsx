@@ -1,10 +1,10 @@
 import type { Comment } from '@docflow/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Column, Row, Text } from '@/components/ui';
 import { useTimeZone } from '@/hooks/use-today';
 import { formatDateTime } from '@/lib/format/dates';
+import { phrase } from '@/lib/i18n/phrases';
 
 interface EntryProps {
   author: string;
@@ -37,7 +37,6 @@ export function CommentEntry({ author, text, mark, footnote }: EntryProps): Reac
 }
 
 export function ConfirmedComment({ comment }: { comment: Comment }): ReactElement {
-  const { t } = useTranslation('documents');
   const zone = useTimeZone();
   const time = (
     <Text variant="caption" color="textMuted">
@@ -49,7 +48,10 @@ export function ConfirmedComment({ comment }: { comment: Comment }): ReactElemen
       author={comment.authorName}
       text={comment.text}
       mark={time}
-      footnote={comment.actedAt && t('comments.writtenAt', { time: formatDateTime(comment.actedAt, zone) })}
+      footnote={
+        comment.actedAt &&
+        phrase('documents:comments.writtenAt', { time: formatDateTime(comment.actedAt, zone) })
+      }
     />
   );
 }

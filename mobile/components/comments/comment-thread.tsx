@@ -2,7 +2,7 @@ import type { Comment } from '@docflow/domain';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingMark } from '@/components/sync/pending-mark';
-import { Column, Section, Text } from '@/components/ui';
+import { BelowFold, Column, Section, Text } from '@/components/ui';
 import type { QueuedAction, Subject } from '@/lib/sync/actions';
 import { useMe } from '@/stores/session-store';
 import { CommentComposer, type Composer } from './comment-composer';
@@ -33,26 +33,28 @@ export function CommentThread({
   const isEmpty = comments.length + queued.length === 0;
   return (
     <Section title={title ?? t('comments.title')}>
-      <Column key={subject.id} gap="lg">
-        {olderComments && <EarlierComments subject={subject} latest={comments} />}
-        {isEmpty && !canComment && <Text color="textMuted">{t('comments.none')}</Text>}
-        {!isEmpty && (
-          <Column role="list" gap="lg">
-            {comments.map((comment) => (
-              <ConfirmedComment key={comment.id} comment={comment} />
-            ))}
-            {queued.map((action) => (
-              <CommentEntry
-                key={action.key}
-                author={me.displayName}
-                text={action.text ?? ''}
-                mark={<PendingMark action={action} />}
-              />
-            ))}
-          </Column>
-        )}
-        {canComment && <CommentComposer ref={composerRef} subject={subject} />}
-      </Column>
+      <BelowFold key={subject.id}>
+        <Column gap="lg">
+          {olderComments && <EarlierComments subject={subject} latest={comments} />}
+          {isEmpty && !canComment && <Text color="textMuted">{t('comments.none')}</Text>}
+          {!isEmpty && (
+            <Column role="list" gap="lg">
+              {comments.map((comment) => (
+                <ConfirmedComment key={comment.id} comment={comment} />
+              ))}
+              {queued.map((action) => (
+                <CommentEntry
+                  key={action.key}
+                  author={me.displayName}
+                  text={action.text ?? ''}
+                  mark={<PendingMark action={action} />}
+                />
+              ))}
+            </Column>
+          )}
+          {canComment && <CommentComposer ref={composerRef} subject={subject} />}
+        </Column>
+      </BelowFold>
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { actionRefusal, type DocumentView } from '@docflow/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Composer } from '@/components/comments/comment-composer';
@@ -55,6 +55,7 @@ export function DocumentDetail({ bundle, preview, pending }: LoadedDocument): Re
   const page = useRef<ScrollView>(null);
   const composer = useRef<Composer>(null);
   useMarkOpened(document);
+  useLayoutEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [document.id]);
 
   const subject = { type: 'document', id: document.id } as const;
   const readsHistory = document.access !== 'task';

@@ -6,9 +6,9 @@ import { useOpenDetail } from '@/components/navigation/split-view';
 import { ListRow, RowGroup, Section } from '@/components/ui';
 import { useTimeZone } from '@/hooks/use-today';
 import { api } from '@/lib/api/client';
+import { orderedDocuments } from '@/lib/documents/ordered';
 import { threadAmong } from '@/lib/documents/thread';
 import { formatDay } from '@/lib/format/dates';
-import { documentsIn } from '@/lib/sync/cache';
 import { remote } from '@/lib/sync/remote';
 import { useCache } from '@/stores/cache-store';
 import { useMe } from '@/stores/session-store';
@@ -28,7 +28,7 @@ function useThread(document: DocumentView): DocumentRow[] {
     },
     remote,
   );
-  return data ?? threadAmong(documentsIn(entries), document);
+  return data ?? threadAmong(orderedDocuments(entries), document);
 }
 
 /** The letters that this one answers, and those that answer it. */

@@ -1,8 +1,8 @@
 import type { DocumentState } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { phrase } from '@/lib/i18n/phrases';
 
 export const stateLooks: Record<DocumentState, { tone: Tone; icon: IconName }> = {
   draft: { tone: 'neutral', icon: 'edit-note' },
@@ -14,6 +14,5 @@ export const stateLooks: Record<DocumentState, { tone: Tone; icon: IconName }> =
 };
 
 export function StateBadge({ state }: { state: DocumentState }): ReactElement {
-  const { t } = useTranslation('documents');
-  return <Badge label={t(`state.${state}`)} tone={stateLooks[state].tone} />;
+  return <Badge label={phrase(`documents:state.${state}`)} tone={stateLooks[state].tone} />;
 }

@@ -1,12 +1,12 @@
 import type { DocumentRow } from '@docflow/domain';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DocumentBadges } from '@/components/documents/document-badges';
 import { Icon, Row, Text } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { senderOf, whereItIs } from '@/lib/documents/people';
 import { formatDate, formatDay, formatTime } from '@/lib/format/dates';
+import { phrase } from '@/lib/i18n/phrases';
 import { useMe } from '@/stores/session-store';
 import { InboxRow } from './inbox-row';
 
@@ -21,17 +21,16 @@ export const DocumentListRow = memo(function DocumentListRow({
   selected,
   sent,
 }: DocumentListRowProps): ReactElement {
-  const { t } = useTranslation('documents');
   const me = useMe();
   const sender = sent ? undefined : senderOf(row, me);
-  const people = [...(sender ? [t('people.from', { name: sender })] : []), whereItIs(row, me)];
+  const people = [...(sender ? [phrase('documents:people.from', { name: sender })] : []), whereItIs(row, me)];
   const zone = useTimeZone();
   const today = useToday();
   const at = (sent && row.sentAt) || row.movedAt;
   const day = formatDay(at, zone);
   return (
     <InboxRow
-      href={`/documents/${row.id}`}
+      href={{ pathname: '/documents/[id]', params: { id: row.id } }}
       selected={selected}
       unread={row.unread}
       heading={row.refNo}
@@ -41,7 +40,11 @@ export const DocumentListRow = memo(function DocumentListRow({
     >
       <DocumentBadges document={row} />
       {row.attachmentCount > 0 && (
-        <Row gap="xxs" role="img" aria-label={t('inbox.files', { count: row.attachmentCount })}>
+        <Row
+          gap="xxs"
+          role="img"
+          aria-label={phrase('documents:inbox.files', { count: row.attachmentCount })}
+        >
           <Icon name="attach-file" size={size.iconSmall} />
           <Text variant="caption" color="textMuted">
             {row.attachmentCount}

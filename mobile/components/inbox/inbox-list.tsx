@@ -2,6 +2,7 @@ import { inboxTabs, may, type InboxFilters } from '@docflow/domain';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { OfflineBanner } from '@/components/sync/offline-banner';
 import { TaskListRow } from '@/components/tasks/task-list-row';
 import { Button, Divider, IconButton, Screen, TabRow } from '@/components/ui';
@@ -38,9 +39,12 @@ function Tasks({ filters }: { filters: InboxFilters }): ReactElement {
   );
 }
 
-/** The rows follow a moment behind the controls, so that typing never waits for them. */
+/** The rows follow a moment behind the search box, so that typing never waits for them. */
 function Rows(): ReactElement {
-  const { tab, filters } = useDeferredValue(useInboxView());
+  const tab = useInboxView((view) => view.tab);
+  const chosen = useInboxView(useShallow(({ filters: { q: _q, ...others } }) => others));
+  const q = useDeferredValue(useInboxView((view) => view.filters.q));
+  const filters = { ...chosen, q };
   return tab === 'tasks' ? <Tasks filters={filters} /> : <Documents tab={tab} filters={filters} />;
 }
 

@@ -1,10 +1,9 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text, Touchable } from '@/components/ui';
-import { radius, size, space } from '@/constants/theme';
+import { Box, Text, Touchable } from '@/components/ui';
+import { radius, size, space, typography } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { phrase } from '@/lib/i18n/phrases';
 import { useOpenRow } from './open-row';
 
 interface InboxRowProps {
@@ -31,7 +30,6 @@ export function InboxRow({
   lines,
   children,
 }: InboxRowProps): ReactElement {
-  const { t } = useTranslation('documents');
   const styles = useStyles();
   const open = useOpenRow();
   return (
@@ -40,9 +38,9 @@ export function InboxRow({
       onPress={() => open(href)}
       style={[styles.row, selected && styles.selected]}
     >
-      {unread && <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />}
+      {unread && <Box role="img" aria-label={phrase('documents:inbox.unread')} style={styles.dot} />}
       {!!heading && (
-        <View style={styles.first}>
+        <Box style={styles.first}>
           <Text
             variant="small"
             weight="bold"
@@ -54,7 +52,7 @@ export function InboxRow({
           <Text variant="caption" color="textMuted">
             {aside}
           </Text>
-        </View>
+        </Box>
       )}
       <Text weight={unread || !heading ? 'semibold' : 'regular'} numberOfLines={2}>
         {title}
@@ -64,9 +62,16 @@ export function InboxRow({
           {line}
         </Text>
       ))}
-      <View style={styles.badges}>{children}</View>
+      <Box style={styles.badges}>{children}</Box>
     </Touchable>
   );
+}
+
+/** With a title of one line, one quiet line and one line of badges. */
+export function leastRowHeight(headed: boolean): number {
+  const { body, small, caption } = typography;
+  const quietLines = (headed ? 2 : 1) * (small.lineHeight + space.xxs);
+  return 2 * space.md + body.lineHeight + quietLines + caption.lineHeight + 3 * space.xs;
 }
 
 const useStyles = themedStyles((colors) => ({

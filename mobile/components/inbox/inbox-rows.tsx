@@ -1,14 +1,13 @@
 import { foldText, type InboxFilters, type InboxTab } from '@docflow/domain';
 import { usePathname } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 import { DeviceOnlyNote } from '@/components/sync/device-only-note';
-import { Button, EmptyState, Loader, type IconName } from '@/components/ui';
+import { Box, Button, EmptyState, Loader, LongList, type IconName } from '@/components/ui';
 import type { InboxList } from '@/hooks/use-inbox-list';
-import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { clearFilters } from '@/stores/inbox-store';
 import { syncNow } from '@/stores/sync-store';
+import { leastRowHeight } from './inbox-row';
 import { useOpenRowInPlace } from './use-open-row-in-place';
 
 interface OfTab {
@@ -40,8 +39,6 @@ interface InboxRowsProps<Row> extends OfTab {
   renderRow(row: Row, selected: boolean): ReactElement;
 }
 
-const idOf = ({ id }: { id: string }): string => id;
-
 export function InboxRows<Row extends { id: string }>({
   list,
   renderRow,
@@ -50,36 +47,23 @@ export function InboxRows<Row extends { id: string }>({
   const [, , openId] = usePathname().split('/');
   const listKey = JSON.stringify(ofTab);
   const rows = useOpenRowInPlace(list.rows, ofTab.tab === 'documents' ? openId : undefined, listKey);
-  const scroller = useRef<FlatList<Row>>(null);
-  useEffect(() => {
-    scroller.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [listKey]);
-  const refreshControl = usePullToRefresh(syncNow);
   const footer = (
-    <View>
+    <Box>
       {list.loadingMore && <Loader inline />}
       {list.deviceOnly && <DeviceOnlyNote />}
-    </View>
+    </Box>
   );
   return (
-    <FlatList
-      ref={scroller}
+    <LongList
       key={ofTab.tab}
-      data={rows}
-      keyExtractor={idOf}
-      renderItem={({ item }) => renderRow(item, item.id === openId)}
-      ListEmptyComponent={list.loading ? <Loader /> : <NoRows {...ofTab} />}
-      ListFooterComponent={footer}
+      rows={rows}
+      listKey={listKey}
+      leastRowHeight={leastRowHeight(ofTab.tab !== 'tasks')}
+      renderRow={(row) => renderRow(row, row.id === openId)}
+      empty={list.loading ? <Loader /> : <NoRows {...ofTab} />}
+      footer={footer}
       onEndReached={list.loadMore}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={5}
-      maxToRenderPerBatch={2}
-      updateCellsBatchingPeriod={16}
-      windowSize={5}
-      contentContainerStyle={styles.content}
+      onRefresh={syncNow}
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -30,8 +30,15 @@ export function SplitView({ list }: { list: ReactNode }): ReactElement {
 /** Opens a row of the list: in place of the open one on a tablet, on top of the list on a phone. */
 export function useOpenDetail(): (href: Href) => void {
   const { wide } = useLayout();
-  const replaces = !isTabRoot(useSegments()) && wide;
-  return (href) => (replaces ? router.replace(href) : router.push(href));
+  const segments: string[] = useSegments();
+  const replaces = !isTabRoot(segments) && wide;
+  const openPath = `/${segments.filter((segment) => !segment.startsWith('(')).join('/')}`;
+  return (href) => {
+    if (!replaces) router.push(href);
+    // The screen that is open stays and takes the new row, which costs far less than building it again.
+    else if (typeof href === 'object' && href.pathname === openPath) router.setParams(href.params ?? {});
+    else router.replace(href);
+  };
 }
 
 /** A detail needs the way back to its list only where that list is out of view. */

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui';
+import { phrase } from '@/lib/i18n/phrases';
 import { isShown, isWaiting, type QueuedAction } from '@/lib/sync/actions';
 import { useQueue } from '@/stores/queue-store';
 
 type PendingMarkProps = { subjectId: string; action?: never } | { action: QueuedAction; subjectId?: never };
 
 function Mark({ notSent }: { notSent: boolean }): ReactElement {
-  const { t } = useTranslation('sync');
   return notSent ? (
-    <Badge label={t('notSent')} tone="danger" icon="error-outline" />
+    <Badge label={phrase('sync:notSent')} tone="danger" icon="error-outline" />
   ) : (
-    <Badge label={t('pending')} tone="warning" icon="schedule" />
+    <Badge label={phrase('sync:pending')} tone="warning" icon="schedule" />
   );
 }
 

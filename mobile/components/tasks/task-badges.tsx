@@ -1,12 +1,12 @@
 import { isTaskOverdue, unfinishedTaskStates, type TaskRow, type TaskState } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DueBadge } from '@/components/documents/due-badge';
 import { PriorityBadge } from '@/components/documents/priority-badge';
 import { PendingMark } from '@/components/sync/pending-mark';
 import { Badge } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useToday } from '@/hooks/use-today';
+import { phrase } from '@/lib/i18n/phrases';
 
 const tones: Record<TaskState, Tone> = {
   open: 'accent',
@@ -16,17 +16,17 @@ const tones: Record<TaskState, Tone> = {
 };
 
 export function TaskStateBadge({ state }: { state: TaskState }): ReactElement {
-  const { t } = useTranslation('tasks');
-  return <Badge label={t(`state.${state}`)} tone={tones[state]} />;
+  return <Badge label={phrase(`tasks:state.${state}`)} tone={tones[state]} />;
 }
 
 /** Whatever calls for attention, to go inside a wrapping row. */
 export function TaskBadges({ task }: { task: TaskRow }): ReactElement {
-  const { t } = useTranslation('tasks');
   const today = useToday();
   return (
     <>
-      {task.needsReassignment && <Badge label={t('needsReassignment')} tone="warning" icon="person-off" />}
+      {task.needsReassignment && (
+        <Badge label={phrase('tasks:needsReassignment')} tone="warning" icon="person-off" />
+      )}
       {unfinishedTaskStates.includes(task.state) && (
         <DueBadge date={task.dueDate} overdue={isTaskOverdue(task, today)} />
       )}

@@ -1,7 +1,7 @@
 import type { TaskRow } from '@docflow/domain';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InboxRow } from '@/components/inbox/inbox-row';
+import { phrase } from '@/lib/i18n/phrases';
 import { useMe } from '@/stores/session-store';
 import { TaskBadges, TaskStateBadge } from './task-badges';
 
@@ -11,11 +11,17 @@ interface TaskListRowProps {
 }
 
 export const TaskListRow = memo(function TaskListRow({ task, selected }: TaskListRowProps): ReactElement {
-  const { t } = useTranslation('tasks');
   const mine = useMe().id === task.assigneeId;
-  const person = mine ? t('row.from', { name: task.assignerName }) : t('row.to', { name: task.assigneeName });
+  const person = mine
+    ? phrase('tasks:row.from', { name: task.assignerName })
+    : phrase('tasks:row.to', { name: task.assigneeName });
   return (
-    <InboxRow href={`/tasks/${task.id}`} selected={selected} title={task.title} lines={[person]}>
+    <InboxRow
+      href={{ pathname: '/tasks/[id]', params: { id: task.id } }}
+      selected={selected}
+      title={task.title}
+      lines={[person]}
+    >
       <TaskStateBadge state={task.state} />
       <TaskBadges task={task} />
     </InboxRow>

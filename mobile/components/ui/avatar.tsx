@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { radius, size } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { Box } from './bare';
 import { Text } from './text';
 
 function initialsOf(name: string): string {
@@ -12,11 +12,11 @@ function initialsOf(name: string): string {
 export function Avatar({ name, large }: { name: string; large?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.disc, large && styles.large]}>
+    <Box aria-hidden style={[styles.disc, large && styles.large]}>
       <Text variant={large ? 'title' : 'label'} color="accent" allowFontScaling={false}>
         {initialsOf(name)}
       </Text>
-    </View>
+    </Box>
   );
 }
 

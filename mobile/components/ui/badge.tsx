@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { radius, size, space, type Tone } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { groundOf } from '@/lib/styles/shared-styles';
+import { Box } from './bare';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -15,12 +16,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: colors[`${tone}Soft`] }]}>
+    <Box style={[styles.badge, groundOf(colors[`${tone}Soft`])]}>
       {icon && <Icon name={icon} size={size.iconSmall} color={tone} />}
       <Text variant="caption" weight="semibold" color={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -31,11 +32,11 @@ export function Count({ value, inverse }: { value: number; inverse?: boolean }):
   const styles = useStyles();
   if (value === 0) return null;
   return (
-    <View aria-hidden style={[styles.count, inverse && styles.inverse]}>
+    <Box aria-hidden style={[styles.count, inverse && styles.inverse]}>
       <Text variant="tab" weight="bold" color={inverse ? 'primary' : 'onPrimary'}>
         {value > MOST_COUNTED ? `${MOST_COUNTED}+` : value}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -51,11 +52,10 @@ export function IconDisc({
 }): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
-  const side = large ? size.emblem : size.avatar;
   return (
-    <View style={[styles.disc, { width: side, height: side, backgroundColor: colors[`${tone}Soft`] }]}>
+    <Box style={[styles.disc, large && styles.large, groundOf(colors[`${tone}Soft`])]}>
       <Icon name={icon} color={tone} size={large ? size.iconHero : size.icon} />
-    </View>
+    </Box>
   );
 }
 
@@ -79,5 +79,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.primary,
   },
   inverse: { backgroundColor: colors.onPrimary },
-  disc: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: size.avatar,
+    height: size.avatar,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  large: { width: size.emblem, height: size.emblem },
 }));

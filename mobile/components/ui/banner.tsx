@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { groundOf } from '@/lib/styles/shared-styles';
+import { Box } from './bare';
 import { Icon, type IconName } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
@@ -35,7 +37,7 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
-  const style = [styles.banner, { backgroundColor: colors[`${tone}Soft`] }];
+  const style = [styles.banner, groundOf(colors[`${tone}Soft`])];
   const content = (
     <>
       <Icon name={icon ?? toneIcons[tone]} color={tone} />
@@ -56,9 +58,9 @@ export function Banner({
       <Icon name="chevron-right" color={tone} />
     </Touchable>
   ) : (
-    <View role={tone === 'danger' ? 'alert' : 'status'} style={style}>
+    <Box role={tone === 'danger' ? 'alert' : 'status'} style={style}>
       {content}
-    </View>
+    </Box>
   );
 }
 

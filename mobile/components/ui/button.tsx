@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, size, space, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { groundOf, sharedStyles } from '@/lib/styles/shared-styles';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -18,6 +19,8 @@ const looks: Record<
   ghost: { text: 'accent', pressed: 'accentSoft' },
   danger: { text: 'onPrimary', fill: 'dangerFill', pressed: 'dangerPressed' },
 };
+
+const outlineOf = sharedStyles((borderColor: string) => ({ borderColor, borderWidth: size.line }));
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -48,8 +51,8 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        fill && { backgroundColor: colors[fill] },
-        line && { borderColor: colors[line], borderWidth: size.line },
+        fill && groundOf(colors[fill]),
+        line && outlineOf(colors[line]),
         style,
       ]}
       {...props}

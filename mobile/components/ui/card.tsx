@@ -1,31 +1,32 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { radius, shadow, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { Box } from './bare';
+import type { BoxProps } from './bare-props';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
 export function Divider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
-export function Card({ style, ...props }: ViewProps): ReactElement {
+export function Card({ style, ...props }: BoxProps): ReactElement {
   const styles = useStyles();
-  return <View {...props} style={[styles.card, styles.padded, style]} />;
+  return <Box {...props} style={[styles.card, styles.padded, style]} />;
 }
 
 /** A card of rows, with a hairline between each two. */
-export function RowGroup({ children, style, ...props }: ViewProps): ReactElement {
+export function RowGroup({ children, style, ...props }: BoxProps): ReactElement {
   const styles = useStyles();
   return (
-    <View {...props} style={[styles.card, styles.clipped, style]}>
+    <Box {...props} style={[styles.card, styles.clipped, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={isValidElement(row) ? row.key : index}>
           {index > 0 && <Divider />}
           {row}
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 }
 

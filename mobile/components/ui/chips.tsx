@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { Box } from './bare';
 import { Field } from './field';
 import { Icon, type IconName } from './icon';
 import { OptionSheet, type Option } from './option-sheet';
@@ -24,13 +24,13 @@ export function Chip({ label, selected, icon, endIcon, ...props }: ChipProps): R
   const color = selected ? 'accent' : 'textSecondary';
   return (
     <Touchable {...props} style={styles.target}>
-      <View style={[styles.pill, selected && styles.selected]}>
+      <Box style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={size.iconSmall} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {endIcon && <Icon name={endIcon} size={size.iconSmall} color={color} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

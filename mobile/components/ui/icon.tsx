@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { size as sizes, type ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
 import { ICON_FAMILY, iconCodes } from '@/lib/fonts/icons';
-import { Text } from './text';
+import { sharedStyles } from '@/lib/styles/shared-styles';
+import { BareText } from './bare';
 
 export type IconName = keyof typeof iconCodes;
 
@@ -12,23 +14,22 @@ interface IconProps {
   size?: number;
 }
 
-const squares = new Map<number, TextStyle>();
-
-function squareOf(side: number): TextStyle {
-  const square =
-    squares.get(side) ??
-    StyleSheet.create({
-      square: { fontFamily: ICON_FAMILY, fontSize: side, lineHeight: side, width: side, height: side },
-    }).square;
-  squares.set(side, square);
-  return square;
-}
+const squareOf = sharedStyles((side: number, color: string): TextStyle => ({
+  fontFamily: ICON_FAMILY,
+  fontSize: side,
+  lineHeight: side,
+  width: side,
+  height: side,
+  color,
+  userSelect: 'none',
+}));
 
 /** Decoration only: the text or the control beside it carries the meaning. */
 export function Icon({ name, color = 'textMuted', size = sizes.icon }: IconProps): ReactElement {
+  const { colors } = useTheme();
   return (
-    <Text aria-hidden selectable={false} allowFontScaling={false} color={color} style={squareOf(size)}>
+    <BareText aria-hidden allowFontScaling={false} style={squareOf(size, colors[color])}>
       {String.fromCodePoint(iconCodes[name])}
-    </Text>
+    </BareText>
   );
 }

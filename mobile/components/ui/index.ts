@@ -1,6 +1,8 @@
 export { Avatar } from './avatar';
 export { Badge, Count, IconDisc } from './badge';
 export { Banner } from './banner';
+export { Box } from './bare';
+export { BelowFold } from './below-fold';
 export { Button, type ButtonVariant } from './button';
 export { Card, Divider, RowGroup, Section } from './card';
 export { Chip, ChoiceChips, FilterChip, ToggleChip } from './chips';
@@ -12,6 +14,7 @@ export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { Layer } from './layer';
 export { ListRow } from './list-row';
+export { LongList } from './long-list';
 export { OptionSheet, type Option } from './option-sheet';
 export { Overlays } from './overlays';
 export { Bordered } from './safe-edges';

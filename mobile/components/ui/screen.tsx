@@ -1,10 +1,11 @@
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { themedStyles } from '@/hooks/use-theme';
+import { Box } from './bare';
 import { SafeEdges } from './safe-edges';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 
@@ -38,9 +39,9 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView edges={edges} style={styles.fill}>
         {title !== undefined && (
-          <View style={column}>
+          <Box style={column}>
             <ScreenHeader title={title} {...header} />
-          </View>
+          </Box>
         )}
         {scroll ? (
           // Focusable, so that a keyboard can scroll a page that has no control in it.
@@ -54,12 +55,12 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[column, styles.fill]}>{children}</View>
+          <Box style={[column, styles.fill]}>{children}</Box>
         )}
         {footer && (
-          <View style={styles.footer}>
-            <View style={[column, styles.buttons, wide && styles.buttonsWide]}>{footer}</View>
-          </View>
+          <Box style={styles.footer}>
+            <Box style={[column, styles.buttons, wide && styles.buttonsWide]}>{footer}</Box>
+          </Box>
         )}
       </SafeAreaView>
     </KeyboardAvoidingView>

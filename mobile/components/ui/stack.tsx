@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { space } from '@/constants/theme';
+import { sharedStyles } from '@/lib/styles/shared-styles';
+import { Box } from './bare';
+import type { BoxProps } from './bare-props';
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: keyof typeof space;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -10,9 +13,22 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
+const layoutOf = sharedStyles(
+  (gap: StackProps['gap'], align: StackProps['align'], justify: StackProps['justify'], fill?: boolean) => ({
+    gap: gap && space[gap],
+    alignItems: align,
+    justifyContent: justify,
+    ...(fill && { flex: 1 }),
+  }),
+);
+
+const across = sharedStyles((wrap?: boolean): ViewStyle => ({
+  flexDirection: 'row',
+  flexWrap: wrap ? 'wrap' : 'nowrap',
+}));
+
 export function Column({ gap, align, justify, fill, style, ...props }: StackProps): ReactElement {
-  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View {...props} style={[layout, fill && { flex: 1 }, style]} />;
+  return <Box {...props} style={[layoutOf(gap, align, justify, fill), style]} />;
 }
 
 export function Row({
@@ -22,12 +38,5 @@ export function Row({
   style,
   ...props
 }: StackProps & { wrap?: boolean }): ReactElement {
-  return (
-    <Column
-      gap={gap}
-      align={align}
-      {...props}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  return <Column gap={gap} align={align} {...props} style={[across(wrap), style]} />;
 }

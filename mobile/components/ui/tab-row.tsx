@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { Box } from './bare';
 import { Count } from './badge';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -15,7 +15,7 @@ interface TabRowProps<Value extends string> {
 export function TabRow<Value extends string>({ tabs, value, onChange }: TabRowProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.row}>
+    <Box role="tablist" style={styles.row}>
       {tabs.map(({ value: own, label, count = 0 }) => (
         <Touchable
           key={own}
@@ -36,7 +36,7 @@ export function TabRow<Value extends string>({ tabs, value, onChange }: TabRowPr
           <Count value={count} />
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { limits } from '@docflow/domain';
 import { useId, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { Box } from './bare';
 import { Field, useFieldBox, type FieldProps } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -59,7 +60,7 @@ export function TextField({
   const box = useFieldBox({ error, focused });
   return (
     <Field label={label} hint={hint} error={error} optional={optional} noteId={noteId}>
-      <View style={box}>
+      <Box style={box}>
         <Input
           aria-label={label}
           aria-invalid={!!error}
@@ -76,7 +77,7 @@ export function TextField({
             style={styles.end}
           />
         )}
-      </View>
+      </Box>
     </Field>
   );
 }
@@ -93,7 +94,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactElement
   const [focused, setFocused] = useState(false);
   const box = useFieldBox({ focused });
   return (
-    <View style={[box, styles.search]}>
+    <Box style={[box, styles.search]}>
       <Icon name="search" />
       <Input
         role="searchbox"
@@ -114,7 +115,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactElement
           style={styles.end}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import {
-  StyleSheet,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import type { TextStyle } from 'react-native';
 import { typography, type ColorName, type TextVariant, type Weight } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { fonts } from '@/lib/fonts/inter';
+import { sharedStyles } from '@/lib/styles/shared-styles';
+import { BareText } from './bare';
+import type { BareTextProps } from './bare-props';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BareTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: Weight;
@@ -23,21 +21,13 @@ export function textStyle(variant: TextVariant, weight?: Weight): TextStyle {
   return { fontSize, lineHeight, ...fonts[weight ?? usual] };
 }
 
-// A browser gets these as classes; a style made while drawing is compiled again for every text.
-const looks = new Map<string, TextStyle>();
-
-function lookOf(
-  variant: TextVariant,
-  weight: Weight | undefined,
-  color: string,
-  textAlign: TextStyle['textAlign'],
-): TextStyle {
-  const key = `${variant} ${weight} ${color} ${textAlign}`;
-  const look =
-    looks.get(key) ?? StyleSheet.create({ look: { ...textStyle(variant, weight), color, textAlign } }).look;
-  looks.set(key, look);
-  return look;
-}
+const lookOf = sharedStyles(
+  (variant: TextVariant, weight: Weight | undefined, color: string, textAlign: TextProps['align']) => ({
+    ...textStyle(variant, weight),
+    color,
+    textAlign,
+  }),
+);
 
 export function Text({
   variant = 'body',
@@ -50,7 +40,7 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <NativeText
+    <BareText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
       style={[lookOf(variant, weight, colors[color], align), style]}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { opacity, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { groundOf } from '@/lib/styles/shared-styles';
 import { pressOnSpace } from './space-key';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -29,7 +30,7 @@ export function Touchable({
       {...props}
       style={({ pressed }) => [
         style,
-        pressed && { backgroundColor: colors[pressedColor] },
+        pressed && groundOf(colors[pressedColor]),
         props.disabled && { opacity: opacity.disabled },
       ]}
     />

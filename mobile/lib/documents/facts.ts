@@ -1,6 +1,6 @@
 import type { DocumentView } from '@docflow/domain';
 import { formatDate, formatDateTime } from '@/lib/format/dates';
-import { i18n } from '@/lib/i18n';
+import { phrase } from '@/lib/i18n/phrases';
 
 /** The fields that have a value, as one organization reads them. */
 export function factsOf(
@@ -12,15 +12,15 @@ export function factsOf(
   const facts = [
     ['incomingNo', document.incomingNo],
     ['issuedBy', foreign && document.orgName],
-    ['direction', i18n.t(`documents:direction.${foreign ? 'incoming' : document.direction}`)],
-    ['docType', i18n.t(`documents:docType.${document.docType}`)],
-    ['priority', i18n.t(`priority.${document.priority}`)],
+    ['direction', phrase(`documents:direction.${foreign ? 'incoming' : document.direction}`)],
+    ['docType', phrase(`documents:docType.${document.docType}`)],
+    ['priority', phrase(`priority.${document.priority}`)],
     ['deadline', document.deadline && formatDate(document.deadline)],
     ['correspondent', document.correspondent],
     ['senderRef', document.senderRef],
     ['createdAt', formatDateTime(document.createdAt, zone)],
   ] as const;
   return facts.flatMap(([name, value]) =>
-    value ? [{ label: i18n.t(`documents:field.${name}`), value }] : [],
+    value ? [{ label: phrase(`documents:field.${name}`), value }] : [],
   );
 }

@@ -1,6 +1,6 @@
 // How a document's people are named to one viewer.
 import type { DocumentRow, DocumentView, UserProfile } from '@docflow/domain';
-import { i18n } from '@/lib/i18n';
+import { phrase } from '@/lib/i18n/phrases';
 
 type Me = Pick<UserProfile, 'id' | 'orgId'>;
 
@@ -10,17 +10,17 @@ const MOST_NAMED = 3;
 export function listNames(names: string[], total = names.length): string {
   const named = names.slice(0, MOST_NAMED);
   const count = total - named.length;
-  return count > 0 ? i18n.t('documents:people.more', { names: named.join(', '), count }) : named.join(', ');
+  return count > 0 ? phrase('documents:people.more', { names: named.join(', '), count }) : named.join(', ');
 }
 
 export function nameFor(me: Me, id: string | undefined, name: string): string {
-  if (id === me.id) return i18n.t('documents:people.you');
-  return id === me.orgId ? i18n.t('documents:people.registry') : name;
+  if (id === me.id) return phrase('documents:people.you');
+  return id === me.orgId ? phrase('documents:people.registry') : name;
 }
 
 export function whereItIs({ holderNames, currentHolderIds }: DocumentRow, me: Me): string {
   const names = holderNames.map((name, at) => nameFor(me, currentHolderIds[at], name));
-  return i18n.t('documents:people.with', { names: listNames(names, currentHolderIds.length) });
+  return phrase('documents:people.with', { names: listNames(names, currentHolderIds.length) });
 }
 
 /** The partner that it came from: the last to hand it here, else its owner. */

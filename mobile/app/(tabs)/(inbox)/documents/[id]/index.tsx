@@ -5,5 +5,5 @@ import { WithDocument } from '@/components/documents/with-document';
 
 export default function DocumentRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <WithDocument id={id}>{(loaded) => <DocumentDetail key={id} {...loaded} />}</WithDocument>;
+  return <WithDocument id={id}>{(loaded) => <DocumentDetail {...loaded} />}</WithDocument>;
 }

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import type { TextProps, ViewProps } from 'react-native';
+
+type Described = 'id' | 'role' | 'aria-label' | 'aria-hidden' | 'style';
+
+export interface BoxProps extends Pick<ViewProps, Described | 'accessible'> {
+  children?: ReactNode;
+}
+
+type PhoneOnly = 'adjustsFontSizeToFit' | 'allowFontScaling' | 'ellipsizeMode';
+
+export interface BareTextProps extends Pick<
+  TextProps,
+  Described | PhoneOnly | 'numberOfLines' | 'selectable'
+> {
+  'aria-level'?: number;
+  children?: ReactNode;
+}

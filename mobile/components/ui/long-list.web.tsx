@@ -1,0 +1,88 @@
+// In a browser FlatList measures each row on a timer, and draws all of its cells again for each new one.
+import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import { useAfterFrame } from '@/hooks/use-after-frame';
+import { useTheme } from '@/hooks/use-theme';
+import type { LongListProps } from './long-list-props';
+
+/** Drawn beyond each edge, so that a scroll finds them ready. */
+const SPARE_ROWS = 8;
+
+export function LongList<Row extends { id: string }>({
+  rows,
+  listKey,
+  leastRowHeight,
+  renderRow,
+  empty,
+  footer,
+  onEndReached,
+}: LongListProps<Row>): ReactElement {
+  const scroller = useRef<HTMLDivElement>(null);
+  const { colors } = useTheme();
+  const shown = useAfterFrame(listKey);
+  // eslint-disable-next-line react-hooks/incompatible-library -- no memoized child is given the virtualizer's values
+  const list = useVirtualizer({
+    count: rows.length,
+    getScrollElement: () => scroller.current,
+    getItemKey: useCallback((at: number) => rows[at]?.id ?? at, [rows]),
+    estimateSize: () => leastRowHeight,
+    overscan: shown ? SPARE_ROWS : 0,
+    directDomUpdates: true,
+    directDomUpdatesMode: 'position',
+    // Behind another screen everything measures zero, and the list must keep its place.
+    observeElementRect: (own, report) => observeElementRect(own, (rect) => rect.height > 0 && report(rect)),
+    // Only the observer measures: asking each new row its height would lay the page out again for each.
+    measureElement: (row, entry, own): number =>
+      (entry && measureElement(row, entry, own)) ||
+      (own.itemSizeCache.get(own.options.getItemKey(own.indexFromElement(row))) ?? leastRowHeight),
+  });
+  const items = list.getVirtualItems();
+
+  const isScrolled = Boolean(list.scrollOffset);
+  const backToTop = useEffectEvent(() => isScrolled && list.scrollToOffset(0));
+  useLayoutEffect(() => void backToTop(), [listKey]);
+
+  const atEnd = items.at(-1)?.index === rows.length - 1;
+  const reachEnd = useEffectEvent(onEndReached);
+  useEffect(() => {
+    if (atEnd) reachEnd();
+  }, [atEnd, rows.length, listKey]);
+
+  return (
+    // On a ground of its own the browser keeps all rows in one layer.
+    <div ref={scroller} style={{ ...styles.scroller, backgroundColor: colors.background }}>
+      <div ref={list.containerRef} style={styles.rows}>
+        {items.map(({ key, index }) => (
+          <div key={key} ref={list.measureElement} data-index={index} style={styles.row}>
+            {renderRow(rows[index] as Row)}
+          </div>
+        ))}
+      </div>
+      {rows.length === 0 && empty}
+      {footer}
+    </div>
+  );
+}
+
+const column = { display: 'flex', flexDirection: 'column' } as const;
+
+const styles = {
+  scroller: {
+    ...column,
+    flex: 1,
+    overflowX: 'hidden',
+    overflowY: 'auto',
+    contain: 'strict',
+    willChange: 'scroll-position',
+  },
+  rows: { position: 'relative', flexShrink: 0 },
+  row: { ...column, position: 'absolute', width: '100%', contain: 'content' },
+} satisfies Record<string, CSSProperties>;

@@ -1,0 +1,11 @@
+import { byDocumentOrder, type DocumentView } from '@docflow/domain';
+import { documentsIn, type Entries } from '@/lib/sync/cache';
+
+const known = new WeakMap<Entries, readonly DocumentView[]>();
+
+/** Sorted once for each state of the cache, so that every tab and keystroke finds its rows in order. */
+export function orderedDocuments(entries: Entries): readonly DocumentView[] {
+  const documents = known.get(entries) ?? documentsIn(entries).sort(byDocumentOrder);
+  known.set(entries, documents);
+  return documents;
+}
