@@ -8,7 +8,7 @@ import {
 import { useMemo } from 'react';
 import { orderedDocuments } from '@/lib/documents/ordered';
 import { queuedReads } from '@/lib/sync/actions';
-import { withRead } from '@/lib/sync/reading';
+import { withReads } from '@/lib/sync/reading';
 import { useCache } from '@/stores/cache-store';
 import { useQueue } from '@/stores/queue-store';
 import { useServerPart, type InboxList } from './use-inbox-list';
@@ -30,9 +30,10 @@ export function useDocumentList(tab: 'documents' | 'sent', filters: InboxFilters
     filters,
     searching ? 'any' : tab === 'sent' ? sentLacks : 'nothing',
   );
+  const marked = useMemo(() => withReads(local, reads), [local, reads]);
   const rows = useMemo(() => {
-    const all = [...local, ...extra].map((row) => withRead(row, reads));
+    const all = marked.concat(withReads(extra, reads));
     return listDocuments(all, tab, { state, priority, overdue, q }, today);
-  }, [local, extra, reads, tab, state, priority, overdue, q, today]);
+  }, [marked, extra, reads, tab, state, priority, overdue, q, today]);
   return describe(rows);
 }

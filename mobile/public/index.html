@@ -26,6 +26,12 @@
       :focus-visible {
         outline-offset: -2px;
       }
+      [data-pressable]:active:not(:disabled) {
+        background-color: var(--pressed);
+      }
+      [data-pressable]:disabled {
+        cursor: default;
+      }
     </style>
   </head>
   <body>

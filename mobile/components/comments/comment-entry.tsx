@@ -1,10 +1,13 @@
 import type { Comment } from '@docflow/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PendingMark } from '@/components/sync/pending-mark';
 import { Avatar, Column, Row, Text } from '@/components/ui';
 import { useTimeZone } from '@/hooks/use-today';
 import { formatDateTime } from '@/lib/format/dates';
 import { phrase } from '@/lib/i18n/phrases';
+import type { QueuedAction } from '@/lib/sync/actions';
+import { useMe } from '@/stores/session-store';
 
 interface EntryProps {
   author: string;
@@ -14,7 +17,7 @@ interface EntryProps {
   footnote?: string;
 }
 
-export function CommentEntry({ author, text, mark, footnote }: EntryProps): ReactElement {
+function CommentEntry({ author, text, mark, footnote }: EntryProps): ReactElement {
   return (
     <Row role="listitem" align="flex-start" gap="md">
       <Avatar name={author} />
@@ -36,7 +39,11 @@ export function CommentEntry({ author, text, mark, footnote }: EntryProps): Reac
   );
 }
 
-export function ConfirmedComment({ comment }: { comment: Comment }): ReactElement {
+export const ConfirmedComment = memo(function ConfirmedComment({
+  comment,
+}: {
+  comment: Comment;
+}): ReactElement {
   const zone = useTimeZone();
   const time = (
     <Text variant="caption" color="textMuted">
@@ -54,6 +61,13 @@ export function ConfirmedComment({ comment }: { comment: Comment }): ReactElemen
       }
     />
   );
-}
+});
+
+export const QueuedComment = memo(function QueuedComment({ action }: { action: QueuedAction }): ReactElement {
+  const { displayName } = useMe();
+  return (
+    <CommentEntry author={displayName} text={action.text ?? ''} mark={<PendingMark action={action} />} />
+  );
+});
 
 const styles = StyleSheet.create({ byline: { rowGap: 0 }, author: { flexShrink: 1 } });

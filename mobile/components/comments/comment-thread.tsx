@@ -1,12 +1,10 @@
 import type { Comment } from '@docflow/domain';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingMark } from '@/components/sync/pending-mark';
 import { BelowFold, Column, Section, Text } from '@/components/ui';
 import type { QueuedAction, Subject } from '@/lib/sync/actions';
-import { useMe } from '@/stores/session-store';
 import { CommentComposer, type Composer } from './comment-composer';
-import { CommentEntry, ConfirmedComment } from './comment-entry';
+import { ConfirmedComment, QueuedComment } from './comment-entry';
 import { EarlierComments } from './earlier-comments';
 
 interface CommentThreadProps {
@@ -28,7 +26,6 @@ export function CommentThread({
   composerRef,
 }: CommentThreadProps): ReactElement {
   const { t } = useTranslation('documents');
-  const me = useMe();
   const queued = pending.filter(({ kind }) => kind === 'comment');
   const isEmpty = comments.length + queued.length === 0;
   return (
@@ -43,12 +40,7 @@ export function CommentThread({
                 <ConfirmedComment key={comment.id} comment={comment} />
               ))}
               {queued.map((action) => (
-                <CommentEntry
-                  key={action.key}
-                  author={me.displayName}
-                  text={action.text ?? ''}
-                  mark={<PendingMark action={action} />}
-                />
+                <QueuedComment key={action.key} action={action} />
               ))}
             </Column>
           )}

@@ -7,6 +7,16 @@ export interface BoxProps extends Pick<ViewProps, Described | 'accessible'> {
   children?: ReactNode;
 }
 
+type States = 'aria-busy' | 'aria-checked' | 'aria-selected' | 'tabIndex';
+
+export interface BareButtonProps extends BoxProps, Pick<ViewProps, States> {
+  'aria-current'?: boolean;
+  disabled?: boolean;
+  /** Its background while it is held down. */
+  pressedGround: string;
+  onPress(): void;
+}
+
 type PhoneOnly = 'adjustsFontSizeToFit' | 'allowFontScaling' | 'ellipsizeMode';
 
 export interface BareTextProps extends Pick<

@@ -1,20 +1,31 @@
 // In a browser FlatList measures each row on a timer, and draws all of its cells again for each new one.
-import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  measureElement,
+  observeElementRect,
+  useVirtualizer,
+  type Virtualizer,
+} from '@tanstack/react-virtual';
 import {
   useCallback,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useReducer,
   useRef,
   type CSSProperties,
   type ReactElement,
 } from 'react';
+import { flushSync } from 'react-dom';
 import { useAfterFrame } from '@/hooks/use-after-frame';
 import { useTheme } from '@/hooks/use-theme';
 import type { LongListProps } from './long-list-props';
 
 /** Drawn beyond each edge, so that a scroll finds them ready. */
 const SPARE_ROWS = 8;
+
+const hasGap = ({ range, elementsCache, options }: Virtualizer<HTMLDivElement, Element>): boolean =>
+  !!range &&
+  [range.startIndex, range.endIndex].some((at) => !elementsCache.get(options.getItemKey(at))?.isConnected);
 
 export function LongList<Row extends { id: string }>({
   rows,
@@ -27,6 +38,7 @@ export function LongList<Row extends { id: string }>({
 }: LongListProps<Row>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
   const { colors } = useTheme();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
   const shown = useAfterFrame(listKey);
   // eslint-disable-next-line react-hooks/incompatible-library -- no memoized child is given the virtualizer's values
   const list = useVirtualizer({
@@ -35,6 +47,11 @@ export function LongList<Row extends { id: string }>({
     getItemKey: useCallback((at: number) => rows[at]?.id ?? at, [rows]),
     estimateSize: () => leastRowHeight,
     overscan: shown ? SPARE_ROWS : 0,
+    // While the spare rows last, new ones are drawn between frames. Only a gap in the view holds the frame up.
+    useFlushSync: false,
+    onChange: (own, scrolled) => {
+      if (scrolled && hasGap(own)) flushSync(redraw);
+    },
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
     // Behind another screen everything measures zero, and the list must keep its place.

@@ -16,6 +16,9 @@ export function withRead(row: DocumentRow, reads: Reads): DocumentRow {
   return read;
 }
 
+export const withReads = (rows: readonly DocumentRow[], reads: Reads): readonly DocumentRow[] =>
+  reads.size === 0 ? rows : rows.map((row) => withRead(row, reads));
+
 export const withNotificationRead = (notification: Notification, reads: Reads): Notification =>
   !notification.read && reads.has(notification.id) ? { ...notification, read: true } : notification;
 

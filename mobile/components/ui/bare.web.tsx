@@ -1,21 +1,49 @@
 // react-native-web gives every View and Text a dozen hooks and a paint layer, which most of them never use.
-import { createElement, type ReactElement } from 'react';
+import { createElement, type CSSProperties, type MouseEvent, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { cssOf, webStyle } from '@/lib/styles/css.web';
 import { sharedStyles } from '@/lib/styles/shared-styles';
-import type { BareTextProps, BoxProps } from './bare-props';
+import type { BareButtonProps, BareTextProps, BoxProps } from './bare-props';
 
 export function Box({ style, accessible: _accessible, ...props }: BoxProps): ReactElement {
   return createElement('div', { ...props, ...cssOf([styles.box$raw, style]) });
 }
 
+// The page's own style sheet shows this colour under `:active`, so a press draws no component again.
+const pressable = sharedStyles((ground: string): TextStyle =>
+  webStyle({ '--pressed': ground } as CSSProperties),
+);
+
+export function BareButton({
+  style,
+  pressedGround,
+  onPress,
+  accessible,
+  ...props
+}: BareButtonProps): ReactElement {
+  // One that only widens the target of a control inside it may not be a button itself.
+  const isControl = accessible !== false;
+  return createElement(isControl ? 'button' : 'div', {
+    ...(isControl && { type: 'button', tabIndex: 0 }),
+    ...props,
+    ...cssOf([styles.box$raw, styles.button$raw, pressable(pressedGround), style]),
+    'data-pressable': '',
+    onClick(event: MouseEvent) {
+      event.stopPropagation();
+      onPress();
+    },
+  });
+}
+
 const clampedTo = sharedStyles((lines: number): TextStyle =>
   webStyle({
     maxWidth: '100%',
+    minWidth: 0,
+    overflow: 'clip',
     textOverflow: 'ellipsis',
     ...(lines === 1
-      ? { overflow: 'hidden', whiteSpace: 'nowrap', wordWrap: 'normal' }
-      : { overflow: 'clip', display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: lines }),
+      ? { whiteSpace: 'nowrap', wordWrap: 'normal' }
+      : { display: '-webkit-box', WebkitBoxOrient: 'vertical', WebkitLineClamp: lines }),
   }),
 );
 
@@ -46,6 +74,15 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     borderStyle: 'solid',
   },
+  button$raw: webStyle({
+    position: 'relative',
+    alignItems: 'stretch',
+    margin: 0,
+    padding: 0,
+    backgroundColor: 'transparent',
+    cursor: 'pointer',
+    touchAction: 'manipulation',
+  }),
   text$raw: webStyle({
     display: 'inline',
     boxSizing: 'border-box',
