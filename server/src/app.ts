@@ -1,10 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import { createAccessTokens } from './accounts/access-tokens';
+import { accountFinder } from './accounts/account';
 import { loadSecrets } from './accounts/secrets';
 import { endpoints } from './api/endpoints';
 import { createHttpServer } from './api/http';
 import { mountEndpoints } from './api/mount';
 import type { Services } from './api/services';
+import { Writes } from './api/writes';
 import { webApp } from './http/web-app';
 import { startJobs } from './jobs';
 import { WakeUps } from './sync/wake-ups';
@@ -28,7 +30,9 @@ export async function buildApp({ databaseUrl, ...parts }: AppParts): Promise<Fas
     ...parts,
     secrets,
     accessTokens: createAccessTokens(secrets.accessToken),
+    findAccount: accountFinder(parts.db),
     wakeUps,
+    writes: new Writes(() => services),
   };
 
   const app = await createHttpServer(services);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { pruneExpired } from './accounts/prune-expired';
 import type { Services } from './api/services';
+import { addUpCounts } from './dashboard/add-up-counts';
 import { sweepFiles } from './files/sweep-files';
 import { FEED_DAYS } from './sync/feed';
 import { sendReminders } from './tasks/reminders';
@@ -19,6 +20,7 @@ async function prune({ db, clock }: Services): Promise<void> {
 /** Each is safe to run in several processes at once. */
 const jobs: { name: string; everyMs: number; run: (services: Services) => Promise<unknown> }[] = [
   { name: 'reminders', everyMs: MINUTE / 2, run: sendReminders },
+  { name: 'add up counts', everyMs: MINUTE, run: addUpCounts },
   { name: 'prune', everyMs: 6 * 60 * MINUTE, run: prune },
   { name: 'prune expired', everyMs: 60 * MINUTE, run: pruneExpired },
   { name: 'sweep files', everyMs: 6 * 60 * MINUTE, run: ({ db, files }) => sweepFiles(db, files) },

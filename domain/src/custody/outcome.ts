@@ -2,7 +2,7 @@ import type { DocumentSummary } from '../documents/shapes';
 import { accessList, type Access } from './access';
 import type { Change } from './change';
 import { staleReceipts } from './receipts';
-import { toOrgOf, type Custody } from './record';
+import { toOrgOf, type Custody, type Step } from './record';
 import { registerEntryOf, type RegisterEntry } from './register';
 import { sliceFor, type Slice } from './slice';
 import { holdersOf, summaryOf, watchedDeadline } from './summary';
@@ -40,6 +40,24 @@ function affectedOrganizations({ before, record }: Change): Set<string> {
     ...custodies.map((custody) => custody.orgId),
     ...steps.flatMap((step) => [step.fromOrgId, toOrgOf(step)]),
   ]);
+}
+
+/**
+ * When all that a command did was to act on deliveries from colleagues, their senders; otherwise null.
+ * Nobody else sees a difference: the senders can no longer recall them.
+ */
+export function sendersAloneAffected({ before, record }: Change): string[] | null {
+  if (record.facts !== before?.facts || record.files !== before.files) return null;
+  if (record.custodies.some((custody, index) => custody !== before.custodies[index])) return null;
+  const senders: string[] = [];
+  for (const [index, step] of record.steps.entries()) {
+    const old = before.steps[index];
+    if (step === old) continue;
+    const names = Object.keys(step) as (keyof Step)[];
+    if (!old || names.some((name) => name !== 'actedOn' && step[name] !== old[name])) return null;
+    senders.push(step.fromUserId);
+  }
+  return senders;
 }
 
 /**

@@ -39,18 +39,17 @@ export function viewDocument(
   const unread = reader.current.some((entry) => entry.revision > readRevision);
   const dueOn =
     held.length > 0 ? earliest(held.map((entry) => entry.dueOn)) : watchedDeadline(slice, holders);
-  const document: DocumentView = {
-    ...summaryOf(slice, holders),
+  // Spreading the summary into a larger object would be the slowest part of a view.
+  const document: DocumentView = Object.assign(summaryOf(slice, holders), standing, {
     waiting: held.length > 0 || unread,
     unread,
     dueOn,
     overdue: isDocumentOverdue({ state: standing.state, dueOn }, today),
     sentAt: slice.steps.filter((step) => isOwnDelivery(step, viewer)).pop()?.at ?? null,
-    ...standing,
     holders,
     attachments: slice.files.map((file) => viewFile(file, slice, standing, viewer)),
     replyToId: slice.custody.knowsReplyTo ? slice.facts.replyToId : null,
-  };
+  });
   const steps = (): StepView[] =>
     reader.access === 'task' ? [] : slice.steps.map((step) => viewStep(step, slice, viewer));
   return { document, steps };

@@ -1,4 +1,5 @@
 import { Refusal, type Organization, type Role, type UserProfile, type Viewer } from '@docflow/domain';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Db } from '../db/connect';
 import type { Statement } from '../db/statements';
@@ -40,18 +41,38 @@ export const organizationJson =
   'type', o.type, 'timeZone', o.time_zone,
   'createdAt', to_char(o.created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))`);
 
-/** The active account behind a session. `extra` is one more column, read in the same round trip. */
-export async function loadAccount<Extra = null>(
-  db: Db,
-  sessionId: string,
-  extra: Statement = sql`null`,
-): Promise<{ account: Account; extra: Extra }> {
-  const { rows } = await sql<Account & { extra: Extra }>`
-    select ${profileColumns}, u.former, s.id as "sessionId", ${extra} as extra,
+/** The accounts behind sessions, as a column of JSON. */
+export const accountsJson = (sessionIds: readonly string[]): Statement => sql`(
+  select coalesce(json_agg(account), '[]') from (
+    select ${profileColumns}, u.former, s.id as "sessionId",
       (select ${organizationJson} from organizations o where o.id = u.org_id) as org
-    from sessions s join users u on u.id = s.user_id where s.id = ${sessionId}`.execute(db);
-  if (!rows[0]) throw unauthorized();
-  const { extra: found, ...account } = rows[0];
+    from sessions s cross join lateral (select * from users where id = s.user_id offset 0) u
+    where s.id = any(${sessionIds})) account)`;
+
+export function requireActive(account: Account | undefined): Account {
+  if (!account) throw unauthorized();
   if (!account.active) throw deactivated();
-  return { account, extra: found };
+  return account;
+}
+
+async function loadAccounts(db: Db, sessionIds: readonly string[]): Promise<(Account | undefined)[]> {
+  const { rows } = await sql<{ accounts: Account[] }>`select ${accountsJson(sessionIds)} as accounts`.execute(
+    db,
+  );
+  const bySession = new Map(rows[0]?.accounts.map((account) => [account.sessionId, account]));
+  return sessionIds.map((id) => bySession.get(id));
+}
+
+/** The active account behind a session. */
+export const loadAccount = async (db: Db, sessionId: string): Promise<Account> =>
+  requireActive((await loadAccounts(db, [sessionId]))[0]);
+
+/** Makes a `loadAccount` with which the calls that arrive in one turn of the event loop share a query. */
+export function accountFinder(db: Db): (sessionId: string) => Promise<Account> {
+  const loader = new DataLoader((ids: readonly string[]) => loadAccounts(db, ids), {
+    cache: false,
+    maxBatchSize: 200,
+    batchScheduleFn: setImmediate,
+  });
+  return (sessionId) => loader.load(sessionId).then(requireActive);
 }

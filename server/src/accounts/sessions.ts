@@ -29,7 +29,7 @@ export function readRefreshToken(services: Services, token: string): Generation 
 
 /** The answer to a sign-in. It refuses a deactivated user, which undoes the transaction that it is in. */
 export async function signedIn(services: Services, db: Db, session: Generation): Promise<SignedIn> {
-  const { account } = await loadAccount(db, session.id);
+  const account = await loadAccount(db, session.id);
   return {
     accessToken: await services.accessTokens.issue(session.id, services.clock()),
     refreshToken: refreshTokenOf(services, session),

@@ -5,6 +5,7 @@ import type { Call, Context, Endpoint } from './endpoint';
 import type { Services } from './services';
 
 const anId = idField();
+export const isId = (text: string): boolean => anId.safeParse(text).success;
 
 export const contextOf = <Actor extends Account | null>(
   services: Services,
@@ -20,15 +21,15 @@ export function callOf<Actor extends Account | null>(
   request: { id: string | undefined; raw: unknown },
 ): Call<Actor> {
   const { id, raw } = request;
-  if (id !== undefined && !anId.safeParse(id).success) throw notFound();
+  if (id !== undefined && !isId(id)) throw notFound();
   if (context.actor && endpoint.access !== 'account' && !isMember(context.actor)) {
     if (id !== undefined || endpoint.namesRecord) throw notFound();
     throw new Refusal(403, 'no_organization', 'Create or join an organization first');
   }
   return {
-    ...context,
     id: id ?? '',
     raw,
     input: () => endpoint.input && parseInput(endpoint.input, raw ?? {}),
+    ...context,
   };
 }

@@ -89,8 +89,11 @@ interface CommandDeclaration<
 > extends Declaration<Access, Input, Reply> {
   /** `people` for a change to users, departments or links; it waits for other writes, and they for it. */
   lock?: Lock;
-  /** The record that it changes, where that is named in the body instead of the path. */
-  subject?: (body: unknown) => string | undefined;
+  /**
+   * The document that it changes, for a call that can share a transaction with others: one that writes only
+   * through `saveChange` and the outbox, and never refuses after that.
+   */
+  document?: (request: { id: string | undefined; raw: unknown }) => string | undefined;
   /** Whether a device may send it, with this body, through its queue. */
   queueable?: (body: unknown) => boolean;
   /** Runs before a direct call's transaction, to count an attempt that a refusal would roll back. */
@@ -106,6 +109,18 @@ interface CommandDeclaration<
 export type Query = QueryDeclaration<keyof Actors, z.ZodType, unknown> & { kind: 'query' };
 export type Command = CommandDeclaration<'account' | 'member', z.ZodType, unknown> & { kind: 'command' };
 export type Endpoint = Query | Command;
+
+/** One call of a command, made directly or through a device's queue. */
+export interface Job {
+  endpoint: Command;
+  /** As they were when their token was checked. */
+  caller: Pick<Account, 'id' | 'sessionId' | 'orgId'>;
+  id: string | undefined;
+  raw: unknown;
+  key: string | undefined;
+  /** What makes two calls the same, where that is not `raw`. */
+  identity?: unknown;
+}
 
 /** A call outside any transaction: every read, and the `/auth` and `/sync` calls, which open their own. */
 export const query = <Input extends z.ZodType, Reply = void, Access extends keyof Actors = 'member'>(

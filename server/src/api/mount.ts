@@ -2,10 +2,10 @@ import { errorSchema, idempotencyKeyField, parseInput, Refusal } from '@docflow/
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { loadAccount, unauthorized, type Account } from '../accounts/account';
+import { unauthorized, type Account } from '../accounts/account';
 import { callOf, contextOf } from './call';
 import { JsonText, type Command, type Endpoint, type QueryCall } from './endpoint';
-import { isKnownKey, runCommand } from './run-command';
+import { isKnownKey } from './idempotency';
 import type { Services } from './services';
 
 declare module 'fastify' {
@@ -37,7 +37,7 @@ async function authenticate(services: Services, request: FastifyRequest): Promis
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const sessionId = token && (await services.accessTokens.verify(token, services.clock()));
   if (!sessionId) throw unauthorized();
-  return (await loadAccount(services.db, sessionId)).account;
+  return services.findAccount(sessionId);
 }
 
 async function runDirectly(endpoint: Command, call: QueryCall<Account>): Promise<unknown> {
@@ -46,11 +46,11 @@ async function runDirectly(endpoint: Command, call: QueryCall<Account>): Promise
   const key = parseInput(keyHeader, { 'idempotency-key': request.headers['idempotency-key'] })[
     'idempotency-key'
   ];
-  const received = await endpoint.receive?.(call, await isKnownKey(call.db, actor.id, key));
+  const received = await endpoint.receive?.(call, await isKnownKey(call.db, { caller: actor, key }));
   const id = call.id || undefined;
-  const asked = { sessionId: actor.sessionId, userId: actor.id, id, key, raw: call.raw, ...received };
+  const job = { endpoint, caller: actor, id, key, raw: call.raw, ...received };
   try {
-    const record = await runCommand(services, endpoint, asked);
+    const record = await services.writes.run(job);
     await received?.settle((record as { id: string }).id);
     return record;
   } catch (error) {
@@ -68,9 +68,9 @@ async function answer(
   const { id } = request.params as { id?: string };
   const raw = endpoint.method === 'GET' ? request.query : request.body;
   const call = {
-    ...callOf(endpoint, contextOf(services, services.db, request.account), { id, raw }),
     request,
     reply,
+    ...callOf(endpoint, contextOf(services, services.db, request.account), { id, raw }),
   };
   const result = await (endpoint.kind === 'query'
     ? endpoint.run(call)

@@ -1,7 +1,8 @@
 import type { AuditAction, NotificationKind } from '@docflow/domain';
 import { sql } from 'kysely';
 import { newId } from '../db/ids';
-import { forRows, together, type Statement } from '../db/statements';
+import { forRows, together, type Statement, type Writer } from '../db/statements';
+import { LockedDocuments } from '../documents/locked';
 import { refreshInboxesOfDocuments } from '../inbox/refresh';
 import { subjects, type FeedEntry } from '../sync/feed';
 
@@ -26,19 +27,23 @@ interface AuditNote {
   detail?: string | null;
 }
 
-/** What follows from a write, gathered and stored in one last statement of its transaction. */
+/** What follows from a write, gathered and stored at the end of its transaction. */
 export class Outbox {
   /** Work for after the commit, such as mail. It must handle its own failures. */
   readonly afterCommit: (() => Promise<void>)[] = [];
+  readonly documents = new LockedDocuments();
   private readonly feed = new Map<string, FeedEntry>();
   private readonly announcements: Announcement[] = [];
   private readonly audits: AuditNote[] = [];
   private readonly inboxes = new Map<string, { documentId: string; orgId: string }>();
-  private readonly statements: Statement[] = [];
+  private readonly deferred = new Map<Writer, object[]>();
+  /** Rises with everything that is added. */
+  additions = 0;
 
   /** Tells the audience's devices that the subject has changed. */
   publish(entry: FeedEntry): void {
     this.feed.set(`${entry.audience} ${entry.subject} ${entry.commentId}`, entry);
+    this.additions++;
   }
 
   /** Notifies each active member of the audience, once however many of their audiences are told. */
@@ -49,15 +54,19 @@ export class Outbox {
 
   audit(note: AuditNote): void {
     this.audits.push(note);
+    this.additions++;
   }
 
   refreshInboxes(documentId: string, orgId: string): void {
     this.inboxes.set(`${documentId} ${orgId}`, { documentId, orgId });
   }
 
-  /** A write that nothing later in the transaction needs to see. */
-  defer(statement: Statement): void {
-    this.statements.push(statement);
+  /** A row that nothing later in the transaction needs to see. */
+  defer(writer: Writer, row: object): void {
+    const rows = this.deferred.get(writer) ?? [];
+    rows.push(row);
+    this.deferred.set(writer, rows);
+    this.additions++;
   }
 
   audiences(): string[] {
@@ -66,9 +75,9 @@ export class Outbox {
 
   statementsAt(now: Date): Statement[] {
     const at = now.toISOString();
-    return together([
+    const following = together([
       ...refreshInboxesOfDocuments([...this.inboxes.values()]),
-      ...this.statements,
+      ...[...this.deferred].flatMap(([writer, rows]) => writer(rows)),
       ...forRows(
         [...this.feed.values()],
         'audience text, subject text, "commentId" text, since bigint',
@@ -92,5 +101,6 @@ export class Outbox {
           select *, ${at} from ${rows}`,
       ),
     ]);
+    return [...this.documents.flush(), ...following];
   }
 }

@@ -1,10 +1,12 @@
 import type { AccessTokens } from '../accounts/access-tokens';
+import type { Account } from '../accounts/account';
 import type { Secrets } from '../accounts/secrets';
 import type { Db } from '../db/connect';
 import type { FileStore } from '../files/file-store';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
 import type { WakeUps } from '../sync/wake-ups';
+import type { Writes } from './writes';
 
 /** What one server process shares between its calls. */
 export interface Services {
@@ -16,5 +18,8 @@ export interface Services {
   clock: () => Date;
   secrets: Secrets;
   accessTokens: AccessTokens;
+  /** The active account behind a session. */
+  findAccount(sessionId: string): Promise<Account>;
   wakeUps: WakeUps;
+  writes: Writes;
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { sql } from 'kysely';
-import type { Db } from '../db/connect';
 import { withPipeline, type Pipeline } from '../db/pipeline';
+import type { Statement } from '../db/statements';
 import { Outbox } from './outbox';
 import type { Services } from './services';
 
@@ -11,11 +11,15 @@ import type { Services } from './services';
  */
 export type Lock = 'shared' | 'people';
 
-export interface Transaction extends Pick<Pipeline, 'db' | 'send'> {
+/** A transaction that is still taking its locks. */
+export interface Opening extends Pick<Pipeline, 'db' | 'send'> {
   outbox: Outbox;
+  /** What follows waits for other writes that have taken one of these names, such as a document's. */
+  takeTurns(names: string[]): void;
+}
+
+export interface Transaction extends Opening {
   now: Date;
-  /** What follows waits for other writes that have taken this name, such as a document's id. */
-  takeTurn(name: string): void;
 }
 
 export interface Write extends Transaction {
@@ -25,38 +29,40 @@ export interface Write extends Transaction {
 
 export const nextTick = sql<number>`nextval('ticks')`;
 
-const takingTurn = (name: string): string =>
-  `pg_advisory_xact_lock(${createHash('sha256').update(name).digest().readIntBE(0, 6)})`;
+const lockOf = (name: string): number => createHash('sha256').update(name).digest().readIntBE(0, 6);
+
+/** In one order everywhere, so that two transactions never wait for each other. */
+const takingTurns = (names: string[]): Statement => sql`
+  select count(pg_advisory_xact_lock(lock)) from unnest(${names.map(lockOf).sort((a, b) => a - b)}::bigint[]) lock`;
 
 interface Beginning<First> {
   lock?: Lock | undefined;
   turns?: string[];
   /** A read to make behind the locks, in the round trip that takes them. */
-  first?: (db: Db) => Promise<First>;
+  first?: (opening: Opening) => Promise<First>;
 }
 
-/** Runs one write. */
+/** Runs one transaction. */
 export async function transact<Result, First = undefined>(
   services: Services,
   { lock, turns = [], first }: Beginning<First>,
   work: (transaction: Transaction, first: First) => Promise<Result>,
 ): Promise<Result> {
   const outbox = new Outbox();
-  const taken = new Set(turns);
-  const locks = [
-    `pg_advisory_xact_lock${lock === 'people' ? '' : '_shared'}(1, 1)`,
-    ...turns.map(takingTurn),
-  ];
+  const taken = new Set<string>();
   const result = await withPipeline(services.db, async ({ db, send, settled }) => {
-    const takeTurn = (name: string): void => {
-      if (lock !== 'people' && !taken.has(name)) send(`select ${takingTurn(name)}`);
-      taken.add(name);
+    const takeTurns = (names: string[]): void => {
+      const needed = names.filter((name) => taken.size < taken.add(name).size);
+      if (lock !== 'people' && needed.length > 0) send(takingTurns(needed));
     };
     try {
-      send(`begin isolation level read committed; select ${locks.join()}`);
-      const [read] = await Promise.all([first?.(db), settled()]);
+      send(
+        `begin isolation level read committed; select pg_advisory_xact_lock${lock === 'people' ? '' : '_shared'}(1, 1)`,
+      );
+      takeTurns(turns);
+      const [read] = await Promise.all([first?.({ db, outbox, send, takeTurns }), settled()]);
       const now = services.clock();
-      const value = await work({ db, outbox, now, send, takeTurn }, read as First);
+      const value = await work({ db, outbox, now, send, takeTurns }, read as First);
       outbox.statementsAt(now).forEach(send);
       // After a failure PostgreSQL takes this as a rollback, and `settled` throws that failure.
       send('commit');

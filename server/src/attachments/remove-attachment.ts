@@ -1,7 +1,7 @@
 import { detach, forbidden, requireReader, taskMovedOn } from '@docflow/domain';
 import { command, type CommandCall } from '../api/endpoint';
 import { lockDocument } from '../documents/load';
-import { beginChange, saveChanges } from '../documents/save';
+import { beginChange, saveChange } from '../documents/save';
 import { beginTaskAction } from '../tasks/load';
 import { publishTask } from '../tasks/publish';
 import { attachmentIn, showAttachment } from './load';
@@ -12,7 +12,7 @@ async function removeFromDocument(call: CommandCall, documentId: string): Promis
   const position = requireReader(loaded.record, actor);
   const change = beginChange(call, loaded);
   const { fileName } = detach(change, position, call.id);
-  await saveChanges(call, [change]);
+  await saveChange(call, change);
   if (position.standing.state === 'draft') return;
   outbox.audit({
     orgId: actor.orgId,

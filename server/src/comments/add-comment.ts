@@ -8,19 +8,21 @@ import {
   takeUp,
   type Comment,
 } from '@docflow/domain';
-import { sql } from 'kysely';
 import type { z } from 'zod';
 import type { Member } from '../accounts/account';
 import { command, type CommandCall } from '../api/endpoint';
 import { newId } from '../db/ids';
+import { inserting } from '../db/statements';
 import { beginAction } from '../documents/authorize';
-import { saveChanges } from '../documents/save';
+import { saveChange } from '../documents/save';
 import { subjects } from '../sync/feed';
 import { beginTaskAction } from '../tasks/load';
 import { publishTask } from '../tasks/publish';
 import { requireThreadReader } from './list-comments';
 
 type CommentCall = CommandCall<Member, z.output<typeof commentInput>>;
+
+const storeComments = inserting('comments', 'id text, parent_id text, org_id text, data json');
 
 function writeComment({ actor, now, outbox, input }: CommentCall): Comment {
   const { parentType, parentId, text, actedAt } = input();
@@ -34,8 +36,7 @@ function writeComment({ actor, now, outbox, input }: CommentCall): Comment {
     at: now.toISOString(),
     ...(actedAt && { actedAt }),
   };
-  outbox.defer(sql`insert into comments (id, parent_id, org_id, data)
-    values (${comment.id}, ${parentId}, ${actor.orgId}, ${JSON.stringify(comment)})`);
+  outbox.defer(storeComments, { id: comment.id, parent_id: parentId, org_id: actor.orgId, data: comment });
   return comment;
 }
 
@@ -43,7 +44,7 @@ async function commentOnDocument(call: CommentCall, id: string): Promise<Comment
   const { position, change } = await beginAction(call, 'comment', id);
   const comment = writeComment(call);
   takeUp(change, position, { actedAt: comment.actedAt });
-  await saveChanges(call, [change]);
+  await saveChange(call, change);
   for (const { audience, since, taskOnly } of accessList(position.slice).values())
     if (!taskOnly)
       call.outbox.publish({ audience, since, subject: subjects.document(id), commentId: comment.id });
@@ -63,7 +64,10 @@ export const addComment = command({
   namesRecord: true,
   input: commentInput,
   reply: commentSchema,
-  subject: (body) => commentParent.safeParse(body).data?.parentId,
+  document({ raw }) {
+    const parent = commentParent.safeParse(raw).data;
+    return parent?.parentType === 'document' ? parent.parentId : undefined;
+  },
   queueable: () => true,
   run(call) {
     const { parentType, parentId } = parseInput(commentParent, call.raw ?? {});

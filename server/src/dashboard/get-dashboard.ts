@@ -20,7 +20,7 @@ export const getDashboard = query({
     if (!may.seeDashboard(actor)) throw forbidden('Only managers and admins have the Dashboard');
     const [states, overdue, pending] = await Promise.all([
       sql<{ state: string; count: number }>`
-        select state, count(*) from custodies where org_id = ${actor.orgId} and state <> 'draft' group by state`.execute(
+        select state, sum(count) as count from document_counts where org_id = ${actor.orgId} group by state`.execute(
         db,
       ),
       sql<Dashboard['overdueTasks'][number]>`
@@ -30,9 +30,10 @@ export const getDashboard = query({
       // A document is pending in a department that holds it, or one of whose people does.
       sql<Dashboard['pendingByDepartment'][number]>`
         with held as (
-          select coalesce(u.department_id, a.audience) as department_id, count(distinct a.document_id)
-          from access a left join users u on u.id = a.audience and u.org_id = ${actor.orgId}
-          where a.org_id = ${actor.orgId} and a.pending group by 1)
+          select department_id, sum(count) as count from document_counts, lateral (
+            select distinct coalesce((select department_id from users where id = holder), holder) as department_id
+            from unnest(pending_with) holder) holders
+          where org_id = ${actor.orgId} group by 1)
         select d.id as "departmentId", d.name, coalesce(count, 0) as count
         from departments d left join held on held.department_id = d.id
         where d.org_id = ${actor.orgId} and d.deleted_at is null order by 3 desc, d.search_text, d.id`.execute(

@@ -2,9 +2,13 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Db } from './connect';
 import { initial } from './migrations/initial';
+import { listIndexes } from './migrations/list-indexes';
 
 /** A released migration never changes; add the next one here. */
-export const migrations: Record<string, Migration> = { '0001-initial': initial };
+export const migrations: Record<string, Migration> = {
+  '0001-initial': initial,
+  '0002-list-indexes': listIndexes,
+};
 
 /** Brings the database up to this version. Processes that start together take turns. */
 export async function migrate(db: Db): Promise<void> {

@@ -16,6 +16,29 @@ export const forRows = (
   make: (table: Statement) => Statement,
 ): Statement[] => (rows.length > 0 ? [make(rowsOf(rows, columns))] : []);
 
+/** Makes the statement that stores some rows. */
+export type Writer = (rows: object[]) => Statement[];
+
+const namesIn = (columns: string): string[] =>
+  columns.split(', ').map((column) => column.split(' ')[0] ?? '');
+
+/** `columns` are names with types, such as `id text, count int`. */
+export function inserting(table: string, columns: string, onConflict = ''): Writer {
+  const into = sql.raw(`insert into ${table} (${namesIn(columns).join()})`);
+  const ending = sql.raw(onConflict);
+  return (rows) => forRows(rows, columns, (source) => sql`${into} select * from ${source} ${ending}`);
+}
+
+/** Inserts rows, and on a known key replaces the other columns. */
+export function upserting(table: string, key: string, rest: string): Writer {
+  const updates = namesIn(rest).map((name) => `${name} = excluded.${name}`);
+  return inserting(
+    table,
+    `${key}, ${rest}`,
+    `on conflict (${namesIn(key).join()}) do update set ${updates.join()}`,
+  );
+}
+
 /**
  * Joins writes into one statement, or none when there are none. Statement `n` is named `sn` for later ones to select from.
  * They do not see each other's changes, and no two may change one row.

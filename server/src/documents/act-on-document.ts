@@ -46,6 +46,7 @@ export const actOnDocument: Command[] = stateActions.map((action) =>
     summary: summaries[action],
     input: actionInput,
     reply: documentSchema,
+    document: ({ id }) => id,
     queueable: () => true,
     async run(call) {
       const authorized = await beginAction(call, action);

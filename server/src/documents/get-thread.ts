@@ -1,7 +1,7 @@
 import { documentRowSchema, limits, pageOf } from '@docflow/domain';
 import { sql } from 'kysely';
 import { query } from '../api/endpoint';
-import { documentPage, storedRows, type StoredRow } from '../inbox/rows';
+import { documentPage, listedRows } from '../inbox/rows';
 import { canRead, showDocument } from './load';
 
 export const getThread = query({
@@ -11,9 +11,9 @@ export const getThread = query({
     'List the documents that this one answers or is answered by, oldest first, as far as the caller may read',
   reply: pageOf(documentRowSchema),
   async run(call) {
-    const { db, actor, id } = call;
+    const { actor, id } = call;
     await showDocument(call, id);
-    const { rows } = await sql<StoredRow>`
+    const rows = sql`
       with recursive thread(id) as (
         select ${id}::id
         union
@@ -26,8 +26,8 @@ export const getThread = query({
           select from custodies
           where document_id = link.reply and org_id = ${actor.orgId} and data ->> 'knowsReplyTo' = 'true')
       )
-      ${storedRows(actor, sql`(select id, ref_no, facts from thread join documents using (id))`, sql`''`)}
-      order by listed.facts ->> 'createdAt', listed.ref_no limit ${limits.pageMax}`.execute(db);
-    return documentPage(rows, limits.pageMax, call.today);
+      ${listedRows(actor, sql`(select id, ref_no, facts from thread join documents using (id))`, sql`''`)}
+      order by listed.facts ->> 'createdAt', listed.ref_no limit ${limits.pageMax}`;
+    return documentPage(call, rows, limits.pageMax);
   },
 });

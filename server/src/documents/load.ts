@@ -2,10 +2,11 @@ import { notFound, viewDocument, type DocumentRecord, type DocumentView, type Vi
 import { sql } from 'kysely';
 import type { Account } from '../accounts/account';
 import type { Context } from '../api/endpoint';
-import type { Transaction } from '../api/transaction';
+import type { Opening } from '../api/transaction';
 import type { Db } from '../db/connect';
-import type { Statement } from '../db/statements';
+import { rowsOf, type Statement } from '../db/statements';
 import { readingAudiences } from '../sync/feed';
+import type { Stored } from './locked';
 
 export interface Loaded {
   record: DocumentRecord;
@@ -13,25 +14,51 @@ export interface Loaded {
   readRevision: number | null;
 }
 
-async function load(db: Db, ids: string[], userId: string, orgId: string | null): Promise<Loaded[]> {
+/** `wanted` is a table `t` with each document's `id` and the `users` whose openings are needed. */
+async function load(db: Db, wanted: Statement, orgId: string | null): Promise<Stored[]> {
   const ofCustody = orgId ? sql`and org_id = ${orgId}` : sql``;
   const ofSteps = orgId ? sql`and ${orgId} in (from_org_id, to_org_id)` : sql``;
-  const { rows } = await sql<DocumentRecord & Pick<Loaded, 'readRevision'>>`
-    select (select facts from documents where id = d.id),
-      (select coalesce(json_agg(data), '[]') from custodies where document_id = d.id ${ofCustody}) as custodies,
-      (select coalesce(json_agg(data order by position), '[]') from steps where document_id = d.id ${ofSteps}) as steps,
-      (select coalesce(json_agg(data order by seq), '[]') from attachments where document_id = d.id) as files,
-      (select revision from reads where document_id = d.id and user_id = ${userId}) as "readRevision"
-    from unnest(${ids}::text[]) d(id)`.execute(db);
-  return rows.filter((row) => row.facts).map(({ readRevision, ...record }) => ({ record, readRevision }));
+  const { rows } = await sql<{ stored: Stored }>`
+    select json_build_object('record', json_build_object('facts', facts,
+        'custodies', array(select data from custodies where document_id = t.id ${ofCustody}),
+        'steps', array(select data from steps where document_id = t.id ${ofSteps} order by position),
+        'files', array(select data from attachments where document_id = t.id order by seq)),
+      'reads', (select coalesce(json_object_agg(user_id, revision), '{}') from reads
+        where document_id = t.id and user_id = any(t.users))) as stored
+    from ${wanted} cross join lateral (select facts from documents where id = t.id offset 0) d`.execute(db);
+  return rows.map((row) => row.stored);
 }
 
-type Locking = Transaction & { actor: { id: string } };
+const forUser = ({ record, reads }: Stored, userId: string): Loaded => ({
+  record,
+  readRevision: reads[userId] ?? null,
+});
 
 /** Locks documents and reads them whole. The lock comes first, so that the read sees the last write to each. */
-export async function lockDocuments({ db, actor, takeTurn }: Locking, ids: string[]): Promise<Loaded[]> {
-  ids.forEach(takeTurn);
-  return load(db, ids, actor.id, null);
+export async function lockAhead(
+  { db, outbox, takeTurns }: Opening,
+  wanted: { id: string; users: string[] }[],
+): Promise<void> {
+  if (wanted.length === 0) return;
+  takeTurns(wanted.map(({ id }) => documentTurn(id)));
+  const { known } = outbox.documents;
+  const found = await load(db, rowsOf(wanted, 'id id, users text[]'), null);
+  for (const { id } of wanted) known.set(id, null);
+  for (const stored of found) known.set(stored.record.facts.id, stored);
+}
+
+export const documentTurn = (id: string): string => `document ${id}`;
+
+type Locking = Opening & { actor: { id: string } };
+
+export async function lockDocuments(write: Locking, ids: string[]): Promise<Loaded[]> {
+  const { known } = write.outbox.documents;
+  const users = [write.actor.id];
+  await lockAhead(
+    write,
+    ids.filter((id) => !known.has(id)).map((id) => ({ id, users })),
+  );
+  return ids.flatMap((id) => known.get(id) ?? []).map((stored) => forUser(stored, write.actor.id));
 }
 
 export async function lockDocument(write: Locking, id: string): Promise<Loaded> {
@@ -41,8 +68,10 @@ export async function lockDocument(write: Locking, id: string): Promise<Loaded> 
 }
 
 /** Reads only the actor's organization's part of each document, in the order given. */
-export const loadSlices = ({ db, actor }: Context, ids: string[]): Promise<Loaded[]> =>
-  load(db, ids, actor.id, actor.orgId);
+export async function loadSlices({ db, actor }: Context, ids: string[]): Promise<Loaded[]> {
+  const wanted = sql`(select unnest(${ids}::text[]) as id, array[${actor.id}::text] as users) t`;
+  return (await load(db, wanted, actor.orgId)).map((stored) => forUser(stored, actor.id));
+}
 
 export async function loadSlice(context: Context, id: string): Promise<Loaded> {
   const [loaded] = await loadSlices(context, [id]);

@@ -1,7 +1,7 @@
 import { open, revisionInput } from '@docflow/domain';
 import { command } from '../api/endpoint';
 import { lockDocument } from './load';
-import { beginChange, saveChanges } from './save';
+import { beginChange, saveChange } from './save';
 
 export const openDocument = command({
   method: 'POST',
@@ -9,6 +9,7 @@ export const openDocument = command({
   summary: 'Record that the user opened the document, at the revision that they saw',
   status: 204,
   input: revisionInput,
+  document: ({ id }) => id,
   queueable: () => true,
   async run(call) {
     const loaded = await lockDocument(call, call.id);
@@ -18,6 +19,6 @@ export const openDocument = command({
     // An opening that was made offline may arrive after a later one.
     if (change.readRevision !== null)
       change.readRevision = Math.max(change.readRevision, loaded.readRevision ?? 0);
-    await saveChanges(call, [change]);
+    await saveChange(call, change);
   },
 });

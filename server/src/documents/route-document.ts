@@ -24,6 +24,7 @@ export const routeDocument = command({
   summary: 'Route a document to colleagues, departments and partners, or send it back',
   input: routeInput,
   reply: documentSchema,
+  document: ({ id }) => id,
   async run(call) {
     const { loaded, position, change } = await beginAction(call, 'route');
     const input = call.input();

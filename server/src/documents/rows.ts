@@ -9,110 +9,133 @@ import {
   type Effect,
   type Projection,
 } from '@docflow/domain';
-import { recencyRank, watchedRank } from '../inbox/refresh';
-import { gramsOf } from '../inbox/search';
+import { documentMarks } from '../inbox/marks';
+import { recencyRank, watchedRank } from '../inbox/ranks';
+import type { Rows } from './row-set';
 
-const tables = [
-  'documents',
-  'custodies',
-  'searchable',
-  'steps',
-  'files',
-  'lostFiles',
-  'access',
-  'lostAccess',
-  'reads',
-  'sent',
-] as const;
-export type Rows = Record<(typeof tables)[number], object[]>;
-
-export const noRows = (): Rows => Object.fromEntries(tables.map((table) => [table, []])) as unknown as Rows;
-
-const rankOf = ({ dueOn, summary }: Projection): string => watchedRank(dueOn, summary.movedAt, summary.id);
-
-export function addRecordRows(rows: Rows, { before, record, moment, readRevision }: Change): void {
-  const { facts, steps, files } = record;
-  const document_id = facts.id;
-  const user_id = moment.actor.id;
-  if (facts !== before?.facts)
-    rows.documents.push({ id: document_id, ref_no: facts.refNo, reply_to_id: facts.replyToId, facts });
-  steps.forEach((data, position) => {
-    if (data !== before?.steps[position])
-      rows.steps.push({ document_id, position, from_org_id: data.fromOrgId, to_org_id: toOrgOf(data), data });
-  });
-  for (const data of files)
-    if (!before?.files.includes(data)) rows.files.push({ id: data.id, document_id, data });
-  for (const { id } of before?.files ?? [])
-    if (!files.some((file) => file.id === id)) rows.lostFiles.push({ id });
-  if (readRevision !== null)
-    rows.reads.push({ document_id, user_id, revision: readRevision, at: moment.now });
-
-  const sent = steps
-    .slice(before?.steps.length)
-    .filter(({ action }) => action === 'route' || action === 'return');
-  if (sent.length > 0) {
-    const recipient_ids = sent.slice(0, 10).map((step) => step.toId);
-    rows.sent.push({
-      document_id,
-      user_id,
-      rank: recencyRank(moment.now, document_id),
-      at: moment.now,
-      recipient_ids,
-    });
-  }
+/** What the lists keep of a projection. */
+interface Listed {
+  rank: string;
+  text: string;
+  marks: string;
 }
 
-function custodyRow({ custody, after }: Effect): object {
-  if (!after) return { data: custody };
-  const { summary, register } = after;
+function listedAs({ dueOn, summary }: Projection): Listed {
+  const text = documentSearchText(summary);
   return {
-    data: custody,
-    summary: JSON.stringify(summary),
-    state: summary.state,
-    priority: summary.priority,
-    rank: rankOf(after),
-    search_text: documentSearchText(summary),
-    register_at: register?.at,
-    register_number: summary.refNo,
-    register_direction: register?.direction,
-    register_party: register?.party,
+    rank: watchedRank(dueOn, summary.movedAt, summary.id),
+    text,
+    marks: documentMarks(summary.state, summary.priority, text),
   };
 }
 
-function accessRows(projection: Projection | null): Map<string, object> {
-  const isPending = projection !== null && pendingStates.includes(projection.summary.state);
+/** The record itself, apart from its custodies. */
+export function addRecordRows(rows: Rows, { before, record: { facts, steps, files } }: Change): void {
+  const document_id = facts.id;
+  if (facts !== before?.facts)
+    rows.documents.put(document_id, {
+      id: document_id,
+      ref_no: facts.refNo,
+      reply_to_id: facts.replyToId,
+      facts,
+    });
+  steps.forEach((data, position) => {
+    if (data === before?.steps[position]) return;
+    rows.steps.put(data.id, {
+      document_id,
+      position,
+      from_org_id: data.fromOrgId,
+      to_org_id: toOrgOf(data),
+      data,
+    });
+  });
+  for (const data of files)
+    if (!before?.files.includes(data)) rows.files.put(data.id, { id: data.id, document_id, data });
+  for (const { id } of before?.files ?? [])
+    if (!files.some((file) => file.id === id)) rows.files.remove(id, { id });
+}
+
+/** That the actor has opened the document, or sent it on. Call it after `addCustodyRows`. */
+export function addActorRows(rows: Rows, { before, record, moment, readRevision }: Change): void {
+  const document_id = record.facts.id;
+  const { id: user_id, orgId: org_id } = moment.actor;
+  const key = `${document_id} ${user_id}`;
+  const at = moment.now;
+  if (readRevision !== null) rows.reads.put(key, { document_id, user_id, revision: readRevision, at });
+
+  const recipient_ids = record.steps
+    .slice(before?.steps.length)
+    .filter(({ action }) => action === 'route' || action === 'return')
+    .slice(0, 10)
+    .map((step) => step.toId);
+  if (recipient_ids.length === 0) return;
+  const marks = rows.custodies.get(`${document_id} ${org_id}`)?.marks;
+  rows.sent.put(key, { document_id, user_id, rank: recencyRank(at, document_id), at, recipient_ids, marks });
+}
+
+function accessRows(document_id: string, org_id: string, projection: Projection | null): Map<string, object> {
   return new Map(
     projection?.access.map(({ audience, since, taskOnly, waiting, revision, dueOn }) => {
       const due = waiting ? (dueOn ?? NO_DEADLINE) : null;
       return [
         audience,
-        { since, task_only: taskOnly, waiting, pending: waiting && isPending, revision, due },
+        { document_id, audience, org_id, since, task_only: taskOnly, waiting, revision, due },
       ];
     }),
   );
 }
 
-/** Returns whether anyone's Documents tab is affected. */
-export function addCustodyRows(rows: Rows, change: Change, effect: Effect): boolean {
-  const { custody, before, after } = effect;
-  const key = { document_id: change.record.facts.id, org_id: custody.orgId };
-  if (!change.before?.custodies.includes(custody) || after?.dueOn !== before?.dueOn)
-    rows.custodies.push({ ...key, ...custodyRow(effect) });
-
-  const [searchedBefore, text] = [before, after].map((seen) =>
-    seen ? documentSearchText(seen.summary) : '',
-  );
-  if (text !== searchedBefore)
-    rows.searchable.push({ ...key, text, grams: gramsOf(custody.orgId, text ?? '') });
-
-  const stored = accessRows(before);
-  const count = rows.access.length;
-  for (const [audience, row] of accessRows(after)) {
-    if (!isDeepStrictEqual(stored.get(audience), row)) rows.access.push({ ...key, audience, ...row });
+/** Returns whether there were any. */
+function addAccessRows(rows: Rows, document_id: string, { custody, before, after }: Effect): boolean {
+  const stored = accessRows(document_id, custody.orgId, before);
+  let changed = false;
+  for (const [audience, row] of accessRows(document_id, custody.orgId, after)) {
+    const same = isDeepStrictEqual(stored.get(audience), row);
+    if (!same) rows.access.put(`${document_id} ${audience}`, row);
+    changed ||= !same;
     stored.delete(audience);
   }
-  for (const audience of stored.keys()) rows.lostAccess.push({ ...key, audience });
-  return (
-    rows.access.length > count || stored.size > 0 || (before && rankOf(before)) !== (after && rankOf(after))
-  );
+  for (const [audience, row] of stored) rows.access.remove(`${document_id} ${audience}`, row);
+  return changed || stored.size > 0;
+}
+
+function count(rows: Rows, org_id: string, projection: Projection | null, by: number): void {
+  if (!projection || projection.summary.state === 'draft') return;
+  const { state } = projection.summary;
+  const holders = projection.access.filter(({ waiting }) => waiting && pendingStates.includes(state));
+  const pending_with = holders.map(({ audience }) => audience).sort();
+  const key = `${org_id} ${state} ${pending_with.join()}`;
+  const sum = by + (rows.counts.get(key)?.count ?? 0);
+  if (sum === 0) rows.counts.forget(key);
+  else rows.counts.put(key, { org_id, state, pending_with, count: sum });
+}
+
+/** One organization's custody and projections. Returns whether anyone's Documents tab is affected. */
+export function addCustodyRows(rows: Rows, change: Change, effect: Effect): boolean {
+  const { custody, before, after } = effect;
+  const document_id = change.record.facts.id;
+  const org_id = custody.orgId;
+  const key = `${document_id} ${org_id}`;
+  const [was, is] = [before && listedAs(before), after && listedAs(after)];
+  if (!change.before?.custodies.includes(custody) || after?.dueOn !== before?.dueOn)
+    rows.custodies.put(key, {
+      document_id,
+      org_id,
+      data: custody,
+      summary: after && JSON.stringify(after.summary),
+      state: after?.summary.state,
+      priority: after?.summary.priority,
+      rank: is?.rank,
+      search_text: is?.text,
+      marks: is?.marks,
+      register_at: after?.register?.at,
+      register_number: after?.summary.refNo,
+      register_direction: after?.register?.direction,
+      register_party: after?.register?.party,
+    });
+  if (is?.text !== was?.text) rows.searchable.put(key, { document_id, org_id, text: is?.text ?? '' });
+  if (was && is && was.marks !== is.marks) rows.remarked.put(key, { document_id, org_id, marks: is.marks });
+  count(rows, org_id, before, -1);
+  count(rows, org_id, after, 1);
+  return addAccessRows(rows, document_id, effect) || is?.rank !== was?.rank || is?.marks !== was?.marks;
 }

@@ -1,100 +1,94 @@
 // A list is read in one of two ways: a few candidates are looked up and sorted, or an index is walked in order
 // until the page is full. Which is right depends on the user and the search, so it is chosen here, not by the planner.
-import { coversEverything, limits, pendingStates, type InboxFilters } from '@docflow/domain';
+import { coversEverything, limits, type InboxFilters } from '@docflow/domain';
 import { sql } from 'kysely';
 import type { Context } from '../api/endpoint';
 import { idsTable, type Statement } from '../db/statements';
 import { canRead, reaches } from '../documents/load';
-import { custodyOf, storedRows, type StoredRow } from './rows';
+import { mayMatch } from './marks';
+import { idInRecencyRank, idInWatchedRank } from './ranks';
+import { custodyOf, isOverdue, listedRows } from './rows';
 import type { Matches } from './search';
 
-const FEW_READABLE = 2_500;
+const FEW_READABLE = 1_000;
 
-export interface Listing extends InboxFilters {
+export interface Listing extends InboxFilters, Matches {
   /** The key of the last row before this page. */
   after: string;
   limit: number;
-  matches: Matches;
-}
-
-/** The filters, on a `custodies` row `c` whose rank for this user is `rank`. */
-function matching({ state, priority, overdue, matches }: Listing, rank: Statement, today: string): Statement {
-  const conditions = [
-    matches.condition,
-    state && sql`c.state = ${state}`,
-    priority && sql`c.priority = ${priority}`,
-    overdue && sql`c.state = any(${pendingStates}) and substr(${rank}, 2, 10) < ${today}`,
-  ];
-  return sql.join(conditions.filter(Boolean), sql` and `);
 }
 
 /** At least the rows asked for. PostgreSQL keeps a plan only for a written-out limit, so there are two. */
 const enough = ({ limit }: Listing): Statement =>
   sql.lit(1 + (limit > limits.page ? limits.pageMax : limits.page));
 
-const run = async ({ db }: Context, query: Statement): Promise<StoredRow[]> =>
-  (await query.execute(db)).rows as StoredRow[];
+/** The first of some `listedRows` that pass the filters and the condition. */
+function firstOf({ today }: Context, listing: Listing, rows: Statement, condition?: Statement): Statement {
+  const { state, priority, overdue } = listing;
+  const conditions = [
+    sql`key > ${listing.after}`,
+    listing.condition,
+    state && sql`state = ${state}`,
+    priority && sql`priority = ${priority}`,
+    overdue && isOverdue(today),
+    condition,
+  ];
+  return sql`select summary, state, rank, waiting, sent_at, key from (${rows}) listed
+    where ${sql.join(conditions.filter(Boolean), sql` and `)} order by key limit ${enough(listing)}`;
+}
 
-const ownRank = sql`coalesce(i.rank, c.rank)`;
+/** An index's entries in order, from the cursor on, less those that their marks rule out. */
+const walk = (listing: Listing, columns: Statement, entries: Statement): Statement =>
+  sql`(select ${columns} from ${entries} and rank > ${listing.after} and ${mayMatch(listing)} order by rank offset 0)`;
 
-function pageOver(
-  context: Context,
-  listing: Listing,
-  source: Statement,
-  key: Statement,
-  condition = sql`true`,
-): Promise<StoredRow[]> {
-  return run(
+function walkWaiting(context: Context, listing: Listing): Statement {
+  const { actor } = context;
+  const entries = walk(
+    listing,
+    sql`${idInWatchedRank} as id, rank, sent_at`,
+    sql`inbox where user_id = ${actor.id}`,
+  );
+  return firstOf(
     context,
-    sql`${storedRows(context.actor, source, key)}
-      where ${key} > ${listing.after} and ${matching(listing, ownRank, context.today)} and ${condition}
-      order by key limit ${enough(listing)}`,
+    listing,
+    sql`select summary, state, priority, search_text, i.rank, true as waiting, sent_at, i.rank as key
+      from ${entries} i cross join lateral ${custodyOf(actor, 'i.id')} c`,
   );
 }
 
-function walkWaiting({ actor, today }: Context, listing: Listing): Statement {
-  return sql`
-    select i.document_id, c.summary, c.state, i.rank, true as waiting
-    from inbox i cross join lateral ${custodyOf(actor, 'i.document_id')} c
-    where i.user_id = ${actor.id} and i.rank > ${listing.after} and ${matching(listing, sql`i.rank`, today)}
-    order by i.rank limit ${enough(listing)}`;
+function walkOthers(context: Context, listing: Listing): Statement {
+  const { actor } = context;
+  const inState = listing.state ? sql`and state = ${listing.state}` : sql``;
+  const entries = walk(
+    listing,
+    sql`${idInWatchedRank} as id, rank`,
+    sql`custodies where org_id = ${actor.orgId} ${inState}`,
+  );
+  const readable = sql`(select * from ${entries} entry where ${canRead(actor, 'entry.id')} offset 0)`;
+  return firstOf(context, listing, listedRows(actor, readable, sql`listed.rank`), sql`not waiting`);
 }
-
-function walkOthers({ actor, today }: Context, listing: Listing): Statement {
-  return sql`
-    select c.document_id, c.summary, c.state, c.rank, false from custodies c
-    where c.org_id = ${actor.orgId} and c.rank > ${listing.after} and ${matching(listing, sql`c.rank`, today)}
-      and ${canRead(actor, 'c.document_id')}
-      and not exists (select from inbox where document_id = c.document_id and user_id = ${actor.id} offset 0)
-    order by c.rank limit ${enough(listing)}`;
-}
-
-const withSentAt = ({ actor }: Context, listing: Listing, walks: Statement): Statement => sql`
-  select summary, state, rank, rank as key, waiting,
-    (select at from sent where document_id = listed.document_id and user_id = ${actor.id}) as "sentAt"
-  from (${walks}) listed order by rank limit ${enough(listing)}`;
 
 /** The Documents tab: what is waiting or, under a search or state filter, all that the user may read. */
-export async function listWaiting(context: Context, listing: Listing): Promise<StoredRow[]> {
+export async function waitingRows(context: Context, listing: Listing): Promise<Statement> {
   const { db, actor } = context;
-  const waiting = walkWaiting(context, listing);
-  if (!coversEverything(listing)) return run(context, withSentAt(context, listing, waiting));
+  if (!coversEverything(listing)) return walkWaiting(context, listing);
 
-  const { ids } = listing.matches;
-  if (ids) return pageOver(context, listing, idsTable(ids), ownRank, canRead(actor, 'c.document_id'));
+  const among = (ids: Statement): Statement =>
+    firstOf(context, listing, listedRows(actor, ids, sql`coalesce(i.rank, c.rank)`));
+  if (listing.ids)
+    return among(
+      sql`(select id from ${idsTable(listing.ids)} found where ${canRead(actor, 'found.id')} offset 0)`,
+    );
   const readable = sql`select document_id as id from access where ${reaches(actor)}`;
   const { rows: many } = await sql`${readable} offset ${sql.lit(FEW_READABLE)} limit 1`.execute(db);
-  if (many.length === 0)
-    return pageOver(context, listing, sql`(select distinct id from (${readable}) r)`, ownRank);
-  return run(
-    context,
-    withSentAt(context, listing, sql`(${waiting}) union all (${walkOthers(context, listing)})`),
-  );
+  if (many.length === 0) return among(sql`(select distinct id from (${readable}) r)`);
+  return sql`(${walkWaiting(context, listing)}) union all (${walkOthers(context, listing)})
+    order by key limit ${enough(listing)}`;
 }
 
-export function listSent(context: Context, listing: Listing): Promise<StoredRow[]> {
-  const { ids } = listing.matches;
-  if (ids) return pageOver(context, listing, idsTable(ids), sql`s.rank`);
-  const sent = sql`(select document_id as id, rank from sent where user_id = ${context.actor.id})`;
-  return pageOver(context, listing, sent, sql`listed.rank`);
+export function sentRows(context: Context, listing: Listing): Statement {
+  const { actor } = context;
+  if (listing.ids) return firstOf(context, listing, listedRows(actor, idsTable(listing.ids), sql`s.rank`));
+  const entries = walk(listing, sql`${idInRecencyRank} as id, rank`, sql`sent where user_id = ${actor.id}`);
+  return firstOf(context, listing, listedRows(actor, entries, sql`listed.rank`));
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { query } from '../api/endpoint';
 import { keyAfter } from '../api/paging';
 import { listOwnTasks } from '../tasks/list-tasks';
-import { listSent, listWaiting } from './list-documents';
+import { sentRows, waitingRows } from './list-documents';
 import { documentPage } from './rows';
 import { findMatches } from './search';
 
@@ -17,8 +17,8 @@ export const listInbox = query({
     const input = call.input();
     if (input.tab === 'tasks') return listOwnTasks(call, input);
     const after = keyAfter(input.cursor, /^\d[\w-]+$/) ?? '';
-    const listing = { ...input, after, matches: await findMatches(call, input.q) };
-    const rows = await (input.tab === 'sent' ? listSent : listWaiting)(call, listing);
-    return documentPage(rows, input.limit, call.today);
+    const listing = Object.assign(input, await findMatches(call, input.q), { after });
+    const rows = input.tab === 'sent' ? sentRows(call, listing) : await waitingRows(call, listing);
+    return documentPage(call, rows, input.limit);
   },
 });

@@ -1,50 +1,45 @@
-import {
-  isDocumentOverdue,
-  type DocumentRow,
-  type DocumentState,
-  type DocumentSummary,
-  type Page,
-} from '@docflow/domain';
+import { NO_DEADLINE, pendingStates, type DocumentRow, type Page } from '@docflow/domain';
 import { sql } from 'kysely';
 import type { Member } from '../accounts/account';
-import { JsonText } from '../api/endpoint';
-import { pageFrom } from '../api/paging';
+import { JsonText, type Context } from '../api/endpoint';
+import { cursorAfter } from '../api/paging';
 import type { Statement } from '../db/statements';
-import { readRank } from './refresh';
-
-export interface StoredRow {
-  /** The domain's summary for the organization, as JSON text. */
-  summary: string;
-  state: DocumentState;
-  rank: string;
-  waiting: boolean;
-  sentAt: string | null;
-  key: string;
-}
+import { dueIn } from './ranks';
 
 /** The organization's custody of a document, for a lateral join. `offset 0` keeps it one look-up by key. */
 export const custodyOf = ({ orgId }: Member, documentId: string): Statement =>
   sql`(select * from custodies where document_id = ${sql.ref(documentId)} and org_id = ${orgId} offset 0)`;
 
-/** Selects a `StoredRow` for each `id` in `listed`, with its custody `c` and the user's `inbox` and `sent` rows `i` and `s`. */
-export const storedRows = (actor: Member, listed: Statement, key: Statement): Statement => sql`
-  select c.summary, c.state, coalesce(i.rank, c.rank) as rank, i.rank is not null as waiting, s.at as "sentAt", ${key} as key
-  from ${listed} listed cross join lateral ${custodyOf(actor, 'listed.id')} c
-  left join lateral (select rank from inbox where document_id = c.document_id and user_id = ${actor.id} offset 0) i on true
-  left join lateral (select rank, at from sent where document_id = c.document_id and user_id = ${actor.id} offset 0) s on true`;
+/** The domain's `isDocumentOverdue`, on a row with a `state` and a Documents `rank`. */
+export const isOverdue = (today: string): Statement =>
+  sql`(${dueIn('rank')} < ${today} and state = any(${pendingStates}))`;
 
-/** Joins each stored summary to the viewer's own fields as text; parsing it only to print it again is most of the cost. */
-export function documentPage(rows: StoredRow[], limit: number, today: string): JsonText<Page<DocumentRow>> {
-  const { items, next } = pageFrom(
-    rows,
-    limit,
-    (row) => row.key,
-    ({ summary, state, rank, waiting, sentAt }) => {
-      const { unread, dueOn } = readRank(rank);
-      const overdue = isDocumentOverdue({ state, dueOn }, today);
-      const own: Omit<DocumentRow, keyof DocumentSummary> = { waiting, unread, dueOn, overdue, sentAt };
-      return `${summary.slice(0, -1)},${JSON.stringify(own).slice(1)}`;
-    },
-  );
-  return new JsonText(`{"items":[${items.join()}],"next":${JSON.stringify(next)}}`);
+/** The columns that a page is made from, for each `id` in `listed`. `key` may use its custody `c`, and its `inbox` and `sent` rows `i` and `s`. */
+export const listedRows = (actor: Member, listed: Statement, key: Statement): Statement => sql`
+  select listed.id, c.summary, c.state, c.priority, c.search_text, coalesce(i.rank, c.rank) as rank,
+    i.rank is not null as waiting, s.at as sent_at, ${key} as key
+  from ${listed} listed cross join lateral ${custodyOf(actor, 'listed.id')} c
+  left join lateral (select rank from inbox where document_id = listed.id and user_id = ${actor.id} offset 0) i on true
+  left join lateral (select rank, at from sent where document_id = listed.id and user_id = ${actor.id} offset 0) s on true`;
+
+/**
+ * The first `limit` of such rows, which are in the order of their keys. PostgreSQL joins each stored summary to the
+ * viewer's own fields as text; parsing it only to print it again would be most of the cost.
+ */
+export async function documentPage(
+  { db, today }: Context,
+  rows: Statement,
+  limit: number,
+): Promise<JsonText<Page<DocumentRow>>> {
+  const result = await sql<{ items: string | null; last: string | null; count: number }>`
+    select count(*), max(key) filter (where place = ${limit}) as last,
+      string_agg(concat(rtrim(summary, '}'),
+        ',"waiting":', waiting::text, ',"unread":', (rank < '1')::text,
+        ',"dueOn":', coalesce('"' || nullif(${dueIn('rank')}, ${NO_DEADLINE}) || '"', 'null'),
+        ',"overdue":', ${isOverdue(today)}::text,
+        ',"sentAt":', coalesce('"' || sent_at || '"', 'null'), '}'), ',') filter (where place <= ${limit}) as items
+    from (select *, row_number() over () as place from (${rows}) listed) numbered`.execute(db);
+  const { items = null, last = null, count = 0 } = result.rows[0] ?? {};
+  const next = last !== null && count > limit ? cursorAfter(last) : null;
+  return new JsonText(`{"items":[${items ?? ''}],"next":${JSON.stringify(next)}}`);
 }

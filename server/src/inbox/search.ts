@@ -1,31 +1,20 @@
-// Search by parts of words. pg_trgm would skip every non-ASCII letter in the C locale, so the trigrams are our own.
+// Search by parts of words. pg_trgm would skip every non-ASCII letter in the C locale, so the index is our own.
 import { foldText } from '@docflow/domain';
 import { sql } from 'kysely';
 import type { Context } from '../api/endpoint';
 import { containing, type Statement } from '../db/statements';
 
-const GRAM = 3;
 // With more matches than this, walking a list in its order fills a page sooner than sorting them all.
-const FEW = 400;
-
-const mix = (hash: number, code: number): number => Math.imul(hash ^ code, 16_777_619);
-
-/** A number for each run of three characters. The organization is mixed in, so its index entries are its own. */
-export function gramsOf(orgId: string, folded: string): number[] {
-  const salt = [...orgId].reduce((hash, letter) => mix(hash, letter.charCodeAt(0)), 0);
-  const grams = new Set<number>();
-  for (let start = 0; start + GRAM <= folded.length; start++) {
-    let hash = salt;
-    for (let offset = 0; offset < GRAM; offset++) hash = mix(hash, folded.charCodeAt(start + offset));
-    grams.add(hash);
-  }
-  return [...grams];
-}
+const FEW = 200;
+// The same goes for a text that this many documents of a sample hold, and the index need not then be asked.
+const COMMON = { matches: 5, among: 500 };
 
 export interface Matches {
+  /** The folded search, which is empty when there is none. */
+  needle: string;
   /** The matching documents, when they are few; otherwise null. */
   ids: string[] | null;
-  /** The search, on a `custodies` row named `c`. */
+  /** The search, on a row with a custody's `search_text`. */
   condition: Statement;
 }
 
@@ -34,15 +23,17 @@ export async function findMatches(
   q: string | undefined,
 ): Promise<Matches> {
   const needle = foldText(q ?? '');
-  if (!needle) return { ids: null, condition: sql`true` };
+  if (!needle) return { needle, ids: null, condition: sql`true` };
 
-  const grams = gramsOf(orgId, needle);
-  const narrowed = grams.length > 0 ? sql`grams @> ${grams}` : sql`org_id = ${orgId}`;
-  const { rows } = await sql<{ id: string }>`
-    select document_id as id from (select document_id, org_id, text from searchable where ${narrowed} offset 0) candidate
-    where org_id = ${orgId} and text like ${containing(needle)} limit ${sql.lit(FEW + 1)}`.execute(db);
-  return {
-    ids: rows.length > FEW ? null : rows.map((row) => row.id),
-    condition: sql`c.search_text like ${containing(needle)}`,
-  };
+  const pattern = containing(needle);
+  const { rows } = await sql<{ ids: string[] }>`
+    select array(
+      select document_id::text from (
+        select * from searchable where search_keys(org_id, text) @@ (select sought_keys(${orgId}, ${needle})) offset 0
+      ) candidate where org_id = ${orgId} and text like ${pattern} limit ${sql.lit(FEW + 1)}) as ids
+    where not exists (
+      select from (select text from searchable where org_id = ${orgId} limit ${sql.lit(COMMON.among)}) sample
+      where text like ${pattern} offset ${sql.lit(COMMON.matches - 1)})`.execute(db);
+  const ids = rows[0] && rows[0].ids.length <= FEW ? rows[0].ids : null;
+  return { needle, ids, condition: sql`search_text like ${pattern}` };
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/connect';
 import { forRows, together } from '../db/statements';
 import { lockDocuments } from '../documents/load';
-import { beginChange, saveChanges, type MemberWrite } from '../documents/save';
+import { beginChange, saveChange, type MemberWrite } from '../documents/save';
 import { rebuildInboxesOfUsers } from '../inbox/refresh';
 import { subjects } from '../sync/feed';
 
@@ -37,9 +37,12 @@ async function changeHeldDocuments(
   );
   while (rows.length > 0) {
     const ids = rows.splice(0, DOCUMENTS_A_BATCH).map((row) => row.id);
-    const changes = (await lockDocuments(write, ids)).map((loaded) => beginChange(write, loaded));
-    changes.forEach(apply);
-    await saveChanges(write, changes);
+    for (const loaded of await lockDocuments(write, ids)) {
+      const change = beginChange(write, loaded);
+      apply(change);
+      await saveChange(write, change);
+    }
+    write.outbox.documents.flush().forEach(write.send);
   }
 }
 

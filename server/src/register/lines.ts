@@ -12,6 +12,7 @@ import type { Context } from '../api/endpoint';
 import { keyAfter, pageFrom } from '../api/paging';
 import { idsTable } from '../db/statements';
 import { canRead } from '../documents/load';
+import { mayMatch } from '../inbox/marks';
 import { custodyOf } from '../inbox/rows';
 import { findMatches } from '../inbox/search';
 
@@ -29,31 +30,32 @@ export async function loadLines(context: Context, query: RegisterQuery): Promise
   const startOf = (startYear: number): Date => new Date(new TZDate(startYear, 0, 1, timeZone).getTime());
   const [time, number] = keyAfter(query.cursor, /^\d{1,14} [\w-]+$/)?.split(' ') ?? [];
   const matches = await findMatches(context, query.q);
-  const custodies = matches.ids
-    ? sql`${idsTable(matches.ids)} found cross join lateral ${custodyOf(actor, 'found.id')} c`
-    : sql`custodies c`;
   const conditions = [
     sql`org_id = ${actor.orgId} and register_at is not null`,
     year && sql`register_at >= ${startOf(year)} and register_at < ${startOf(year + 1)}`,
     direction && sql`register_direction = ${direction}`,
-    matches.condition,
     time && sql`(register_at, register_number) < (${new Date(Number(time))}, ${number})`,
+    mayMatch(matches),
   ];
+  const entries = matches.ids
+    ? sql`${idsTable(matches.ids)} found cross join lateral ${custodyOf(actor, 'found.id')} c`
+    : sql`custodies`;
   const { rows } = await sql<Row>`
-    select summary, at, number, direction, party, ${canRead(actor, 'line.document_id')} as readable from (
-      select document_id, summary, register_at as at, register_number as number,
-        register_direction as direction, register_party as party
-      from ${custodies} where ${sql.join(conditions.filter(Boolean), sql` and `)}
-      order by register_at desc, register_number desc limit ${limit + 1}
-    ) line order by at desc, number desc`.execute(db);
+    select summary, at, number, register_direction as direction, register_party as party,
+      ${canRead(actor, 'line.id')} as readable
+    from (
+      select document_id as id, register_at as at, register_number as number
+      from ${entries} where ${sql.join(conditions.filter(Boolean), sql` and `)} order by 2 desc, 3 desc offset 0
+    ) line cross join lateral ${custodyOf(actor, 'line.id')} c
+    where ${matches.condition} order by at desc, number desc limit ${limit + 1}`.execute(db);
   return pageFrom(
     rows,
     limit,
     (row) => `${Date.parse(row.at)} ${row.number}`,
     (row) =>
       registerLineOf(JSON.parse(row.summary) as DocumentSummary, {
-        ...row,
         date: dateIn(timeZone, new Date(row.at)),
+        ...row,
       }),
   );
 }

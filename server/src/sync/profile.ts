@@ -7,6 +7,6 @@ export async function loadProfile({
   db,
   actor,
 }: Context<Account>): Promise<Pick<Changes, 'me' | 'organization'>> {
-  const { account } = await loadAccount(db, actor.sessionId);
+  const account = await loadAccount(db, actor.sessionId);
   return { me: profileOf(account), ...(account.org && { organization: account.org }) };
 }

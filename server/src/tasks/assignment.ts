@@ -1,7 +1,7 @@
 // What assigning and reassigning share.
 import { forbidden, invalid, overseesDepartment, type Change, type TaskRow } from '@docflow/domain';
 import type { CommandCall } from '../api/endpoint';
-import { saveChanges } from '../documents/save';
+import { saveChange } from '../documents/save';
 
 /** The assignee's department, if the actor may give this person work. */
 export async function requireAssignee(
@@ -44,5 +44,5 @@ export async function saveTaskReaders(call: CommandCall, change: Change): Promis
     .where('state', '!=', 'cancelled')
     .execute();
   change.editCustody({ taskReaders: readers.map((task) => task.assignee_id) });
-  await saveChanges(call, [change]);
+  await saveChange(call, change);
 }

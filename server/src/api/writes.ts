@@ -1,0 +1,93 @@
+// Most of a small write's cost is its round trips and its commit, so writes that are waiting share a transaction.
+import { compareText } from '@docflow/domain';
+import type { Job } from './endpoint';
+import { documentOf, keyTurn, replyOf, runCommands, type Outcome } from './run-commands';
+import type { Services } from './services';
+
+const LANES = 2;
+/** A transaction that is slow, or waits for a lock, holds back others for no longer than this. */
+const PATIENCE_MS = 50;
+/** Each takes two locks, and PostgreSQL has room for 64 a connection on average. */
+const JOBS_A_TRANSACTION = 50;
+
+interface Waiting {
+  jobs: Job[];
+  /** Null when the shared transaction failed. */
+  settle(outcomes: Outcome[] | null): void;
+}
+
+/** With a key, a job can safely be run again when nobody knows whether the shared commit went through. */
+const canShare = (job: Job): boolean => job.key !== undefined && documentOf(job) !== undefined;
+
+/** As many jobs from the front as can go in one transaction; none if the first cannot share. */
+function sharable(jobs: Job[]): Job[] {
+  const keys = new Set<string | undefined>();
+  const end = jobs.findIndex(
+    (job, index) => index === JOBS_A_TRANSACTION || !canShare(job) || keys.size === keys.add(job.key).size,
+  );
+  return end < 0 ? jobs : jobs.slice(0, end);
+}
+
+export class Writes {
+  private waiting: Waiting[] = [];
+  private busyLanes = 0;
+
+  constructor(private readonly services: () => Services) {}
+
+  /** Resolves with the reply, or rejects with the refusal. */
+  async run(job: Job): Promise<unknown> {
+    return replyOf((await this.inOrder([job]).next()).value as Outcome);
+  }
+
+  /** Yields the outcome of each of one caller's jobs, in order. A failure that is no refusal ends it. */
+  async *inOrder(jobs: Job[]): AsyncGenerator<Outcome> {
+    for (let done = 0; done < jobs.length;) {
+      const shared = sharable(jobs.slice(done));
+      const next = shared.length > 0 ? shared : jobs.slice(done, done + 1);
+      const outcomes = shared.length > 0 && (await this.share(shared));
+      if (outcomes) yield* outcomes;
+      // One by one, so that a failure is that of its own job and of no other.
+      else for (const job of next) yield* await runCommands(this.services(), [job]);
+      done += next.length;
+    }
+  }
+
+  private share(jobs: Job[]): Promise<Outcome[] | null> {
+    return new Promise((settle) => {
+      this.waiting.push({ jobs, settle });
+      this.start();
+    });
+  }
+
+  private start(): void {
+    while (this.busyLanes < LANES && this.waiting.length > 0) void this.commit(this.takeWaiting());
+  }
+
+  private takeWaiting(): Waiting[] {
+    const keys = new Set<string>();
+    const end = this.waiting.findIndex(({ jobs }) => {
+      const expected = keys.size + jobs.length;
+      for (const key of jobs.flatMap(keyTurn)) keys.add(key);
+      return keys.size < expected || expected > JOBS_A_TRANSACTION;
+    });
+    const orgOf = ({ jobs }: Waiting): string => jobs[0]?.caller.orgId ?? '';
+    // In one order everywhere, since each may lock its organization's counter of incoming numbers.
+    return this.waiting.splice(0, end < 0 ? Infinity : end).sort((a, b) => compareText(orgOf(a), orgOf(b)));
+  }
+
+  private async commit(group: Waiting[]): Promise<void> {
+    this.busyLanes++;
+    const committed = runCommands(
+      this.services(),
+      group.flatMap(({ jobs }) => jobs),
+    ).catch(() => null);
+    await new Promise<void>((free) => {
+      const timer = setTimeout(free, PATIENCE_MS);
+      void committed.then(() => free(clearTimeout(timer)));
+    });
+    this.busyLanes--;
+    this.start();
+    const outcomes = await committed;
+    for (const { jobs, settle } of group) settle(outcomes && outcomes.splice(0, jobs.length));
+  }
+}
