@@ -13,6 +13,13 @@ import { documentMarks } from '../inbox/marks';
 import { recencyRank, watchedRank } from '../inbox/ranks';
 import type { Rows } from './row-set';
 
+/** Node passes a page of ASCII on several times as fast as one that has any other letter in it. */
+const asciiJson = (value: object): string =>
+  JSON.stringify(value).replace(
+    /[^ -~]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
 /** What the lists keep of a projection. */
 interface Listed {
   rank: string;
@@ -122,7 +129,7 @@ export function addCustodyRows(rows: Rows, change: Change, effect: Effect): bool
       document_id,
       org_id,
       data: custody,
-      summary: after && JSON.stringify(after.summary),
+      summary: after && asciiJson(after.summary),
       state: after?.summary.state,
       priority: after?.summary.priority,
       rank: is?.rank,

@@ -22,22 +22,31 @@ export interface Listing extends InboxFilters, Matches {
 const enough = ({ limit }: Listing): Statement =>
   sql.lit(1 + (limit > limits.page ? limits.pageMax : limits.page));
 
-/** The first of some `listedRows` that pass the filters and the condition. */
-function firstOf({ today }: Context, listing: Listing, rows: Statement, condition?: Statement): Statement {
+/** The first of some `listedRows`, in the order in which they come, that pass the filters. */
+function firstOf({ today }: Context, listing: Listing, rows: Statement, ending = sql``): Statement {
   const { state, priority, overdue } = listing;
   const conditions = [
-    sql`key > ${listing.after}`,
     listing.condition,
     state && sql`state = ${state}`,
     priority && sql`priority = ${priority}`,
     overdue && isOverdue(today),
-    condition,
   ];
   return sql`select summary, state, rank, waiting, sent_at, key from (${rows}) listed
-    where ${sql.join(conditions.filter(Boolean), sql` and `)} order by key limit ${enough(listing)}`;
+    where ${sql.join(conditions.filter(Boolean), sql` and `)} ${ending} limit ${enough(listing)}`;
 }
 
-/** An index's entries in order, from the cursor on, less those that their marks rule out. */
+const sorted = (context: Context, listing: Listing, ids: Statement, key: Statement): Statement =>
+  firstOf(
+    context,
+    listing,
+    listedRows(context.actor, ids, key),
+    sql`and key > ${listing.after} order by key`,
+  );
+
+/**
+ * An index's entries in order, from the cursor on, less those that their marks rule out. Lateral joins keep that
+ * order. Asked for it again, the planner may read every entry and sort them.
+ */
 const walk = (listing: Listing, columns: Statement, entries: Statement): Statement =>
   sql`(select ${columns} from ${entries} and rank > ${listing.after} and ${mayMatch(listing)} order by rank offset 0)`;
 
@@ -65,7 +74,7 @@ function walkOthers(context: Context, listing: Listing): Statement {
     sql`custodies where org_id = ${actor.orgId} ${inState}`,
   );
   const readable = sql`(select * from ${entries} entry where ${canRead(actor, 'entry.id')} offset 0)`;
-  return firstOf(context, listing, listedRows(actor, readable, sql`listed.rank`), sql`not waiting`);
+  return firstOf(context, listing, listedRows(actor, readable, sql`listed.rank`), sql`and not waiting`);
 }
 
 /** The Documents tab: what is waiting or, under a search or state filter, all that the user may read. */
@@ -73,8 +82,7 @@ export async function waitingRows(context: Context, listing: Listing): Promise<S
   const { db, actor } = context;
   if (!coversEverything(listing)) return walkWaiting(context, listing);
 
-  const among = (ids: Statement): Statement =>
-    firstOf(context, listing, listedRows(actor, ids, sql`coalesce(i.rank, c.rank)`));
+  const among = (ids: Statement): Statement => sorted(context, listing, ids, sql`coalesce(i.rank, c.rank)`);
   if (listing.ids)
     return among(
       sql`(select id from ${idsTable(listing.ids)} found where ${canRead(actor, 'found.id')} offset 0)`,
@@ -88,7 +96,7 @@ export async function waitingRows(context: Context, listing: Listing): Promise<S
 
 export function sentRows(context: Context, listing: Listing): Statement {
   const { actor } = context;
-  if (listing.ids) return firstOf(context, listing, listedRows(actor, idsTable(listing.ids), sql`s.rank`));
+  if (listing.ids) return sorted(context, listing, idsTable(listing.ids), sql`s.rank`);
   const entries = walk(listing, sql`${idInRecencyRank} as id, rank`, sql`sent where user_id = ${actor.id}`);
   return firstOf(context, listing, listedRows(actor, entries, sql`listed.rank`));
 }

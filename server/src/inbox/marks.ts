@@ -41,5 +41,5 @@ export function mayMatch({ state, priority, overdue, needle }: Sought): Statemen
   const traits = [state, priority, overdue && 'pending'].filter((trait) => typeof trait === 'string');
   if (traits.length === 0 && !needle) return sql`true`;
   const wanted = marksOf(traits, needle);
-  return sql`marks & ${wanted}::varbit = ${wanted}::varbit`;
+  return sql`marks & ${wanted} = ${wanted}`;
 }

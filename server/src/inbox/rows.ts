@@ -33,11 +33,10 @@ export async function documentPage(
 ): Promise<JsonText<Page<DocumentRow>>> {
   const result = await sql<{ items: string | null; last: string | null; count: number }>`
     select count(*), max(key) filter (where place = ${limit}) as last,
-      string_agg(concat(rtrim(summary, '}'),
-        ',"waiting":', waiting::text, ',"unread":', (rank < '1')::text,
+      string_agg(concat('{"waiting":', waiting::text, ',"unread":', (rank < '1')::text,
         ',"dueOn":', coalesce('"' || nullif(${dueIn('rank')}, ${NO_DEADLINE}) || '"', 'null'),
-        ',"overdue":', ${isOverdue(today)}::text,
-        ',"sentAt":', coalesce('"' || sent_at || '"', 'null'), '}'), ',') filter (where place <= ${limit}) as items
+        ',"overdue":', ${isOverdue(today)}::text, ',"sentAt":', coalesce('"' || sent_at || '"', 'null'),
+        ',', right(summary, -1)), ',') filter (where place <= ${limit}) as items
     from (select *, row_number() over () as place from (${rows}) listed) numbered`.execute(db);
   const { items = null, last = null, count = 0 } = result.rows[0] ?? {};
   const next = last !== null && count > limit ? cursorAfter(last) : null;

@@ -47,7 +47,7 @@ export async function loadLines(context: Context, query: RegisterQuery): Promise
       select document_id as id, register_at as at, register_number as number
       from ${entries} where ${sql.join(conditions.filter(Boolean), sql` and `)} order by 2 desc, 3 desc offset 0
     ) line cross join lateral ${custodyOf(actor, 'line.id')} c
-    where ${matches.condition} order by at desc, number desc limit ${limit + 1}`.execute(db);
+    where ${matches.condition} limit ${limit + 1}`.execute(db);
   return pageFrom(
     rows,
     limit,
