@@ -11,6 +11,15 @@ const entries = fc.array(
     {
       note: fc.option(fc.string()),
       copy: fc.constant(true),
+      at: fc.option(
+        fc
+          .oneof(
+            fc.date({ noInvalidDate: true }),
+            fc.date({ noInvalidDate: true, min: new Date('0001'), max: new Date('9999') }),
+          )
+          .map((date) => date.toISOString()),
+      ),
+      toName: fc.constantFrom('Finance', '2027-01-06', '2027-02-30T00:00:00.000Z', null),
       actedAt: fc.option(fc.string(), { nil: undefined }),
     },
     { requiredKeys: [] },
@@ -44,8 +53,8 @@ const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(va
 
 test('documents come out of a table as they went in, with what is missing still missing and what is null still null', () => {
   fc.assert(
-    fc.property(fc.array(bundle, { maxLength: 6 }), (bundles) => {
-      const table = overTheWire(toDocumentTable(bundles as unknown as DocumentBundle[]));
+    fc.property(fc.array(bundle, { maxLength: 12, size: 'max' }), fc.boolean(), (bundles, tight) => {
+      const table = overTheWire(toDocumentTable(bundles as unknown as DocumentBundle[], tight));
       expect(fromDocumentTable(table)).toStrictEqual(overTheWire(bundles));
     }),
     { seed: 1, numRuns: 150 },

@@ -35,6 +35,10 @@ const cursorField = z.string().nullish();
 
 export const syncInput = z.object({
   cursor: cursorField,
+  tight: z
+    .boolean()
+    .nullish()
+    .describe('Asks for a `documentTable` in its smallest form, and for fewer documents too'),
   actions: z
     .array(syncActionSchema)
     .max(limits.syncActions, `A sync request has at most ${limits.syncActions} actions`)
@@ -78,7 +82,9 @@ const changesSchema = z.object({
   documents: z.array(documentBundleSchema).optional().describe('Each replaces the stored one'),
   documentTable: documentTableSchema
     .optional()
-    .describe('In place of `documents` when there are more than 50, as one list per field'),
+    .describe(
+      'In place of `documents` when there are more than 50, or with `tight` more than 10, as one list per field',
+    ),
   comments: z
     .array(commentSchema)
     .optional()

@@ -1,5 +1,5 @@
 // The cache's entries, spread over a fixed number of storage values by a hash of their ids.
-import { subjectOf, type Entries, type Entry } from '../sync/cache';
+import { jsonOf, subjectOf, type Entries, type Entry } from '../sync/cache';
 import { mostRelevant, sizeOf } from '../sync/relevance';
 import { parseStored } from './layout';
 
@@ -46,6 +46,9 @@ export function sameEntries(a: Entry[], b: Entry[]): boolean {
   const inA = new Set(a);
   return a.length === b.length && b.every((entry) => inA.has(entry));
 }
+
+export const encodeShard = (shard: Entry[]): string =>
+  `[${shard.map(({ bundle, size, mark }) => `{"bundle":${jsonOf(bundle)},"size":${size},"mark":${JSON.stringify(mark)}}`).join()}]`;
 
 // Only the outline is checked: validating 2,000 documents would take a tablet seconds at every start.
 const isEntry = (entry: Entry | null): boolean =>

@@ -3,7 +3,7 @@ import type { Ports } from '../sync/ports';
 import { sizeOf } from '../sync/relevance';
 import { ignore } from '../sync/timing';
 import { parseStored, prefixOf } from './layout';
-import { decodeShard, emptyShards, packShards, sameEntries, type Shards } from './shards';
+import { decodeShard, emptyShards, encodeShard, packShards, sameEntries, type Shards } from './shards';
 
 /** Raise it whenever a cached shape changes: a cache in another format is fetched again. */
 const FORMAT = 1;
@@ -103,7 +103,7 @@ export class StoredCache {
     });
     // Those that shrink go first, to free room for the others.
     for (const [at, shard] of changed.sort(([a], [b]) => growth(a) - growth(b))) {
-      await storage.write(this.prefix + at, JSON.stringify(shard));
+      await storage.write(this.prefix + at, encodeShard(shard));
       this.written[at] = shard;
     }
     const filled = [...shards.keys()].filter((at) => shards[at]?.length);

@@ -1,4 +1,7 @@
+import axios, { getAdapter } from 'axios';
+import { compressing } from '../api/compressing';
 import { defaultServerUrl } from '../api/default-server';
+import { gzipped } from '../api/gzip';
 import { newKey } from '../api/new-key';
 import { keyValue } from '../storage/key-value';
 import { tabs } from '../storage/tabs';
@@ -13,4 +16,5 @@ export const device = new Device({
   clock: systemClock,
   newKey,
   defaultServerUrl,
+  adapter: compressing((call) => getAdapter(axios.defaults.adapter)(call), gzipped),
 });

@@ -133,7 +133,7 @@ export class Engine {
     try {
       const { data } = await this.around.api.post<SyncResponse>(
         '/sync',
-        { cursor, ...(actions.length > 0 && { actions }) },
+        { cursor, tight: true, ...(actions.length > 0 && { actions }) },
         { account, signal: account.signal, timeout },
       );
       if (afresh) this.startAfresh = false;

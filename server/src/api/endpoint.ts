@@ -1,5 +1,5 @@
 // An API call is declared once. HTTP, the sync queue and the OpenAPI document all use that declaration.
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
 import type { Account, Member } from '../accounts/account';
 import type { Db } from '../db/connect';
@@ -59,7 +59,7 @@ interface Declaration<Access extends keyof Actors, Input extends z.ZodType, Repl
   reply?: z.ZodType<Reply>;
   /** 200 unless given. */
   status?: 200 | 201 | 204;
-  bodyLimit?: number;
+  transport?: Pick<RouteShorthandOptions, 'bodyLimit' | 'compress' | 'decompress'>;
 }
 
 /** A list that is already JSON text, sent as it is. */
@@ -86,6 +86,7 @@ interface CommandDeclaration<
   Access extends 'account' | 'member',
   Input extends z.ZodType,
   Reply,
+  Ahead = unknown,
 > extends Declaration<Access, Input, Reply> {
   /** `people` for a change to users, departments or links; it waits for other writes, and they for it. */
   lock?: Lock;
@@ -100,8 +101,12 @@ interface CommandDeclaration<
   throttle?(call: Call<Actors[Access]>): Promise<void>;
   /** For a multipart body: reads it before the transaction. On a repeat, `run` is not called. */
   receive?(call: QueryCall<Actors[Access]>, isRepeat: boolean): Promise<Received>;
+  /** What each of these calls will need as its `ahead`, read for all at once in the round trip that takes the locks. */
+  readAhead?(db: Db, jobs: Job[]): Promise<Ahead[]>;
   /** A reply's `id` is kept with the idempotency key. */
-  run(call: CommandCall<Actors[Access], z.output<Input>>): Promise<NoInfer<Reply>>;
+  run(
+    call: CommandCall<Actors[Access], z.output<Input>> & { ahead: NoInfer<Ahead> },
+  ): Promise<NoInfer<Reply>>;
   /** The record as the caller may see it now, for the answer to a repeat. */
   show?(context: Context<Actors[Access]>, id: string): Promise<NoInfer<Reply>>;
 }
@@ -132,6 +137,7 @@ export const command = <
   Input extends z.ZodType,
   Reply = void,
   Access extends 'account' | 'member' = 'member',
+  Ahead = undefined,
 >(
-  declaration: CommandDeclaration<Access, Input, Reply>,
+  declaration: CommandDeclaration<Access, Input, Reply, Ahead>,
 ): Command => ({ ...declaration, kind: 'command' }) as Command;

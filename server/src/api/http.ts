@@ -5,7 +5,7 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import { brotliOptions } from './compression';
+import { quickBrotli } from './compression';
 import { refusalFor, Throttled } from './failures';
 import type { Services } from './services';
 
@@ -50,7 +50,7 @@ export async function createHttpServer({ settings, log }: Services): Promise<Fas
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
-    brotliOptions,
+    brotliOptions: quickBrotli,
   });
   await app.register(swagger, {
     openapi: {

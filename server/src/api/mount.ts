@@ -93,7 +93,7 @@ export function mountEndpoints(app: FastifyInstance, services: Services, endpoin
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
-      ...(endpoint.bodyLimit && { bodyLimit: endpoint.bodyLimit }),
+      ...endpoint.transport,
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
         if (endpoint.access !== 'public') request.account = await authenticate(services, request);

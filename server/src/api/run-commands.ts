@@ -29,30 +29,50 @@ function turnsOf(job: Job): string[] {
   return subject === undefined ? keyTurn(job) : [...keyTurn(job), subject];
 }
 
-interface Callers {
+/** What is read for a job before it runs. */
+interface Prepared {
+  job: Job;
+  /** Read again behind the locks: a deactivation or a move may have committed since the token was checked. */
+  account: Account | undefined;
+  kept: Kept | null | undefined;
   tick: number;
-  accounts: Account[];
-  kept: (Kept | null)[];
+  ahead: unknown;
 }
 
-/** Read again behind the locks: a deactivation or a move may have committed since a token was checked. */
-async function readAhead(opening: Opening, jobs: Job[]): Promise<Callers> {
-  const sessionIds = [...new Set(jobs.map(({ caller }) => caller.sessionId))];
+function documentsWanted(jobs: Job[]): { id: string; users: string[] }[] {
   const readers = new Map<string, Set<string>>();
   for (const job of jobs) {
     const id = documentOf(job);
     if (id !== undefined) readers.set(id, (readers.get(id) ?? new Set<string>()).add(job.caller.id));
   }
+  return [...readers].map(([id, users]) => ({ id, users: [...users] }));
+}
+
+async function prepare(opening: Opening, jobs: Job[]): Promise<Prepared[]> {
+  const { db } = opening;
+  const sessionIds = [...new Set(jobs.map(({ caller }) => caller.sessionId))];
+  const aheads = new Map<Job, unknown>();
   const [{ rows }] = await Promise.all([
-    sql<Callers>`select ${nextTick} as tick, ${accountsJson(sessionIds)} as accounts, ${keptFor(jobs)} as kept`.execute(
-      opening.db,
+    sql<{ tick: number; accounts: Account[]; kept: (Kept | null)[] }>`
+      select ${nextTick} as tick, ${accountsJson(sessionIds)} as accounts, ${keptFor(jobs)} as kept`.execute(
+      db,
     ),
-    lockAhead(
-      opening,
-      [...readers].map(([id, users]) => ({ id, users: [...users] })),
-    ),
+    lockAhead(opening, documentsWanted(jobs)),
+    ...[...new Set(jobs.map(({ endpoint }) => endpoint))].map(async (endpoint) => {
+      const own = jobs.filter((job) => job.endpoint === endpoint);
+      const values = await endpoint.readAhead?.(db, own);
+      own.forEach((job, index) => aheads.set(job, values?.[index]));
+    }),
   ]);
-  return rows[0] as Callers;
+  return rows.flatMap(({ tick, accounts, kept }) =>
+    jobs.map((job, index) => ({
+      job,
+      account: accounts.find(({ sessionId }) => sessionId === job.caller.sessionId),
+      kept: kept[index],
+      tick,
+      ahead: aheads.get(job),
+    })),
+  );
 }
 
 /** A repeat succeeds even if the record has since gone out of the caller's sight; it then gets only the id. */
@@ -69,13 +89,11 @@ async function repeat(endpoint: Command, context: Context<Account>, id: string |
 async function runOne(
   services: Services,
   transaction: Transaction,
-  job: Job,
-  { accounts, tick, kept }: Omit<Callers, 'kept'> & { kept: Kept | null | undefined },
+  { job, account, kept, tick, ahead }: Prepared,
 ): Promise<unknown> {
   const { endpoint, caller, key } = job;
   const { db, outbox, now } = transaction;
-  const account = requireActive(accounts.find(({ sessionId }) => sessionId === caller.sessionId));
-  const call = callOf(endpoint, contextOf(services, db, account, now), job);
+  const call = callOf(endpoint, contextOf(services, db, requireActive(account), now), job);
   const fingerprint = key === undefined ? undefined : fingerprintOf(job);
   if (kept) {
     if (kept.fingerprint !== fingerprint)
@@ -83,7 +101,7 @@ async function runOne(
     return repeat(endpoint, call, kept.recordId);
   }
 
-  const reply = await endpoint.run(Object.assign(call, transaction, { tick }));
+  const reply = await endpoint.run(Object.assign(call, transaction, { tick, ahead }));
   const record_id = (reply as { id?: string } | undefined)?.id;
   if (key !== undefined)
     outbox.defer(storeKeys, { user_id: caller.id, key, fingerprint, record_id, at: now });
@@ -98,18 +116,16 @@ export async function runCommands(services: Services, jobs: Job[]): Promise<Outc
   const beginning = {
     lock: jobs[0]?.endpoint.lock,
     turns: jobs.flatMap(turnsOf),
-    first: (opening: Opening) => readAhead(opening, jobs),
+    first: (opening: Opening) => prepare(opening, jobs),
   };
   try {
-    return await transact(services, beginning, async (transaction, { accounts, tick, kept }) => {
+    return await transact(services, beginning, async (transaction, prepared) => {
       const { outbox } = transaction;
       const outcomes: Outcome[] = [];
-      for (const [index, job] of jobs.entries()) {
+      for (const next of prepared) {
         const { additions } = outbox;
         try {
-          outcomes.push({
-            reply: await runOne(services, transaction, job, { accounts, tick, kept: kept[index] }),
-          });
+          outcomes.push({ reply: await runOne(services, transaction, next) });
         } catch (error) {
           // Only a rollback undoes what a command has begun to write.
           if (!(error instanceof Refusal) || jobs.length === 1 || outbox.additions > additions) throw error;

@@ -9,9 +9,9 @@ export interface Bundled {
   kept: boolean;
 }
 
-/** The readable ones among the documents, whole and in the order given. */
-export async function loadBundles(context: Context, ids: string[]): Promise<Bundled[]> {
-  if (ids.length === 0) return [];
+const DOCUMENTS_A_QUERY = 125;
+
+async function loadSome(context: Context, ids: string[]): Promise<Bundled[]> {
   const [slices, threadOf] = await Promise.all([loadSlices(context, ids), loadThreads(context, ids)]);
   return slices.flatMap((loaded) => {
     const viewed = viewOf(context, loaded);
@@ -22,4 +22,20 @@ export async function loadBundles(context: Context, ids: string[]): Promise<Bund
     const kept = document.waiting || document.sentAt !== null || loaded.readRevision !== null || linked;
     return [{ bundle: { document, steps: viewed.steps(), ...thread }, kept }];
   });
+}
+
+/**
+ * The readable ones among the documents, whole and in the order given. PostgreSQL reads each part while the one
+ * before is worked on here, and other calls get a turn between them.
+ */
+export async function loadBundles(context: Context, ids: string[]): Promise<Bundled[]> {
+  const parts: Promise<Bundled[]>[] = [];
+  for (let at = 0; at < ids.length; at += DOCUMENTS_A_QUERY) {
+    const part = loadSome(context, ids.slice(at, at + DOCUMENTS_A_QUERY));
+    // A failure is reported when its turn comes.
+    part.catch(() => {});
+    parts.push(part);
+    await parts.at(-2);
+  }
+  return (await Promise.all(parts)).flat();
 }

@@ -10,15 +10,16 @@ import {
 } from '@docflow/domain';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { query, type Context } from '../api/endpoint';
+import { query } from '../api/endpoint';
 import { keyAfter, pageFrom } from '../api/paging';
-import { containing, type Statement } from '../db/statements';
+import type { Db } from '../db/connect';
+import { containing, rowsOf, type Statement } from '../db/statements';
 
 const RECENT_ROUTES = 20;
 const RECENT_SHOWN = 6;
 
 /** Everyone that the organization can route to: staffed departments, linked partners and active users. */
-const reachable = (orgId: string): Statement => sql`(
+const reachable = (orgId: string | Statement): Statement => sql`(
   select 'department' as type, 1 as place, id, name, null as detail, search_text
   from departments d where org_id = ${orgId} and exists (select from members where audience = d.id)
   union all
@@ -30,11 +31,17 @@ const reachable = (orgId: string): Statement => sql`(
   select 'user', 3, id, display_name, (select name from departments where id = u.department_id), search_text
   from users u where org_id = ${orgId} and active)`;
 
-/** Those of the ids that can be routed to. */
-export async function findReachable({ db, actor }: Context, ids: string[]): Promise<Party[]> {
-  const { rows } = await sql<Party>`
-    select type, id, name from ${reachable(actor.orgId)} party where id = any(${ids})`.execute(db);
-  return rows;
+/** For each organization, those of its ids that it can route to. */
+export async function findReachable(
+  db: Db,
+  asked: { orgId: string | null; ids: string[] }[],
+): Promise<Party[][]> {
+  const { rows } = await sql<{ parties: Party[] }>`
+    select (
+      select coalesce(json_agg(json_build_object('type', type, 'id', id, 'name', name)), '[]')
+      from unnest(t.ids) wanted, lateral (select * from ${reachable(sql`t."orgId"`)} party where id = wanted offset 0) found
+    ) as parties from ${rowsOf(asked, '"orgId" id, ids text[]')}`.execute(db);
+  return rows.map((row) => row.parties);
 }
 
 export const listRecipients = query({

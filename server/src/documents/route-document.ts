@@ -25,15 +25,20 @@ export const routeDocument = command({
   input: routeInput,
   reply: documentSchema,
   document: ({ id }) => id,
+  readAhead: (db, jobs) =>
+    findReachable(
+      db,
+      jobs.map(({ caller, raw }) => ({
+        orgId: caller.orgId,
+        ids: routeInput.safeParse(raw).data?.recipients.map(({ toId }) => toId) ?? [],
+      })),
+    ),
   async run(call) {
     const { loaded, position, change } = await beginAction(call, 'route');
     const input = call.input();
     route(change, position, input, {
       today: call.today,
-      reachable: await findReachable(
-        call,
-        input.recipients.map(({ toId }) => toId),
-      ),
+      reachable: call.ahead,
       replyPartners: await replyPartners(call, loaded.record.facts),
     });
     return saveAndShow(call, change, loaded);

@@ -10,6 +10,8 @@ import { countWaiting, freshStart, pullFresh } from './pull-fresh';
 import { hasNews, markHolds, readFeed, takeMark } from './read-feed';
 
 const SUBJECTS_A_PAGE = 500;
+/** A table of so few would be no smaller. */
+const DOCUMENTS_UNPACKED = 10;
 
 interface Pulled {
   changes: Omit<Changes, 'cursor' | 'more'>;
@@ -60,19 +62,24 @@ async function continueFrom(context: Context<Account>, cursor: Cursor): Promise<
   };
 }
 
-function compact(changes: Pulled['changes']): Pulled['changes'] {
+function compact(changes: Pulled['changes'], tight: boolean): Pulled['changes'] {
   const { documents = [], ...rest } = changes;
-  return documents.length > limits.page ? { ...rest, documentTable: toDocumentTable(documents) } : changes;
+  if (documents.length <= (tight ? DOCUMENTS_UNPACKED : limits.page)) return changes;
+  return { documentTable: toDocumentTable(documents, tight), ...rest };
 }
 
 /** The next changes for a device, past its cursor or afresh. */
-export async function pull(context: Context<Account>, sealed: string | null | undefined): Promise<Changes> {
+export async function pull(
+  context: Context<Account>,
+  sealed: string | null | undefined,
+  tight: boolean,
+): Promise<Changes> {
   const from = openCursor(context, sealed);
   const { changes, cursor } = (from && (await continueFrom(context, from))) ?? (await startAfresh(context));
   // A last page leads only to the mark of the first, and this very request's actions may lie past that.
   const paged = [from, cursor].some((position) => position?.fresh ?? position?.window);
   return {
-    ...compact(changes),
+    ...compact(changes, tight),
     cursor: sealCursor(context, cursor),
     more: paged && (await hasNews(context, cursor)),
   };

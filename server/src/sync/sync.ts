@@ -1,4 +1,5 @@
 import { limits, syncInput, syncResponseSchema } from '@docflow/domain';
+import { syncBrotli } from '../api/compression';
 import { query, type Endpoint, type Query } from '../api/endpoint';
 import { pull } from './pull';
 import { replayer } from './replay';
@@ -11,13 +12,18 @@ export function syncWith(endpoints: Endpoint[]): Query {
     path: '/sync',
     summary: "Replay a device's queue, then bring the device up to date",
     access: 'account',
-    bodyLimit: limits.syncBytes,
+    transport: {
+      // The limit is on the unpacked bytes.
+      bodyLimit: limits.syncBytes,
+      decompress: { requestEncodings: ['gzip'] },
+      compress: { brotliOptions: syncBrotli },
+    },
     input: syncInput,
     reply: syncResponseSchema,
     async run(call) {
-      const { cursor, actions } = call.input();
+      const { cursor, actions, tight } = call.input();
       const results = await replay(call, actions ?? []);
-      return { results, ...(await pull(call, cursor)) };
+      return { results, ...(await pull(call, cursor, tight ?? false)) };
     },
   });
 }

@@ -1,5 +1,6 @@
 import type { SyncResult } from '@docflow/domain';
 import type { QueuedAction } from '../../../lib/sync/actions';
+import { isAfter, type Place } from './witness';
 
 export interface Made {
   /** What the witness notes when it is applied. */
@@ -49,10 +50,11 @@ export class Ledger {
   }
 
   /** Each action was applied once and in order, or is in Not sent, and never both. */
-  judge(userId: string, notSent: QueuedAction[], applied: Map<string, number[]>) {
+  judge(userId: string, notSent: QueuedAction[], applied: Map<string, Place[]>) {
     const refused = new Set(notSent.map(tokenOf));
     const violations: string[] = [];
-    let next = Infinity;
+    // The earliest of the later actions in each table.
+    const next = new Map<string, Place>();
     for (const { token, key, turnedAway } of (this.byUser.get(userId) ?? []).toReversed()) {
       const places = applied.get(token) ?? [];
       const [place] = places;
@@ -62,7 +64,7 @@ export class Ledger {
       } else if (turnedAway) violations.push(`turned away, yet applied: ${token}`);
       else if (this.judgedTwice(key)) this.count('refusal lost, then accepted');
       else if (refused.has(token)) violations.push(`in Not sent, yet applied: ${token}`);
-      else if (place < next) next = place;
+      else if (![...next.values()].some((later) => isAfter(place, later))) next.set(place.source, place);
       else if (this.unheard.has(key)) this.count('late, after a batch that was cut short');
       else violations.push(`out of order: ${token}, answered ${[...(this.statuses.get(key ?? '') ?? [])]}`);
     }

@@ -8,13 +8,14 @@ export const SLOW = '[slow]';
 export const installWitness = (databaseUrl: string) =>
   runSql(
     databaseUrl,
-    `create table witnessed (seq bigint generated always as identity, token text not null);
+    `create table witnessed (seq bigint generated always as identity, token text not null, source text not null,
+       xid xid8 not null default pg_current_xact_id());
      create function witness() returns trigger language plpgsql as $$
      declare fields jsonb := to_jsonb(new);
        token text := case tg_table_name when 'comments' then fields #>> '{data,text}'
          when 'steps' then fields #>> '{data,note}' else concat(fields ->> 'id', ' ', fields ->> 'state') end;
      begin
-       if token is not null then insert into witnessed (token) values (token); end if;
+       if token is not null then insert into witnessed (token, source) values (token, tg_table_name); end if;
        return null;
      end $$;
      create trigger witness after insert on comments for each row execute function witness();
@@ -35,13 +36,23 @@ export const installWitness = (databaseUrl: string) =>
 
 export const calmDatabase = (databaseUrl: string) => runSql(databaseUrl, `select setval('calm', 2)`);
 
+export interface Place {
+  seq: number;
+  xid: string;
+  source: string;
+}
+
+/** What one transaction writes to different tables appears at once, so neither comes first. */
+export const isAfter = (place: Place, other: Place) =>
+  place.seq > other.seq && (place.xid !== other.xid || place.source === other.source);
+
 /** For each token, the places in the database's history at which it was applied. */
 export async function readWitness(databaseUrl: string) {
-  const applied = new Map<string, number[]>();
-  for (const { seq, token } of await runSql(
+  const applied = new Map<string, Place[]>();
+  for (const { token, ...place } of await runSql(
     databaseUrl,
-    'select seq::int, token from witnessed order by seq',
+    'select seq::int, xid::text, source, token from witnessed order by seq',
   ))
-    applied.set(token, [...(applied.get(token) ?? []), seq]);
+    applied.set(token, [...(applied.get(token) ?? []), place as Place]);
   return applied;
 }

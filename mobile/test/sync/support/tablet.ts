@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { DocumentBundle, StateAction, TaskBundle } from '@docflow/domain';
 import { getAdapter } from 'axios';
+import { compressing } from '../../../lib/api/compressing';
+import { gzipped } from '../../../lib/api/gzip.web';
 import { onlyTab } from '../../../lib/storage/only-tab';
 import { commentAction, documentAction, isWaiting, taskAction } from '../../../lib/sync/actions';
 import type { TaskProgress } from '../../../lib/sync/actions';
@@ -12,7 +14,7 @@ import { Disk } from './disk';
 import { sound, type Call, type Network } from './network';
 import { PASSWORD } from './offices';
 
-const http = getAdapter('http');
+const http = compressing(getAdapter('http'), gzipped);
 const never = new Promise<never>(() => undefined);
 
 /** The hardware on which the real engine runs: a disk, a network and a clock, each of which can misbehave. */
