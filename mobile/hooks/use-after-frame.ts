@@ -4,8 +4,15 @@ import { startTransition, useEffect, useState } from 'react';
 export function useAfterFrame(key: string): boolean {
   const [drawn, setDrawn] = useState<string>();
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setDrawn(key)));
-    return () => cancelAnimationFrame(frame);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // A frame's callback runs before its paint, and a timer set there runs after it.
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => startTransition(() => setDrawn(key)));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [key]);
   return drawn === key;
 }

@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
-import type { QueuedAction, Subject } from '@/lib/sync/actions';
+import type { Subject } from '@/lib/sync/actions';
 import type { Bundle } from '@/lib/sync/cache';
 import { bundleKey, remote } from '@/lib/sync/remote';
 import { useCache } from '@/stores/cache-store';
 import { useSession } from '@/stores/session-store';
 import { useSync } from '@/stores/sync-store';
-import { useNotSent, useWaiting } from './use-queue';
 
 export type Availability = 'ready' | 'loading' | 'notOnDevice' | 'gone';
 
@@ -15,8 +14,6 @@ export interface Detail<Confirmed> {
   status: Availability;
   /** As the server confirmed it. */
   bundle: Confirmed | undefined;
-  pending: QueuedAction[];
-  notSent: QueuedAction[];
   retry(): void;
 }
 
@@ -50,8 +47,6 @@ export function useBundle<Confirmed extends Bundle>(type: Subject['type'], id: s
   return {
     status: bundle ? 'ready' : missing,
     bundle,
-    pending: useWaiting(id),
-    notSent: useNotSent(id),
     retry: () => void refetch(),
   };
 }

@@ -1,9 +1,11 @@
 import type { DocumentBundle, DocumentView } from '@docflow/domain';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { previewDocument } from '@/lib/sync/actions';
 import { markOpened } from '@/lib/sync/reading';
+import { useQueue } from '@/stores/queue-store';
 import { useBundle, type Detail } from './use-bundle';
 import { useReadNotificationsOf } from './use-notifications';
+import { waitingOn } from './use-queue';
 
 export type { Availability } from './use-bundle';
 
@@ -14,8 +16,8 @@ interface DocumentDetail extends Detail<DocumentBundle> {
 
 export function useDocument(id: string): DocumentDetail {
   const detail = useBundle<DocumentBundle>('document', id);
-  const { bundle, pending } = detail;
-  const preview = useMemo(() => bundle && previewDocument(bundle.document, pending), [bundle, pending]);
+  const { bundle } = detail;
+  const preview = useQueue((actions) => bundle && previewDocument(bundle.document, waitingOn(actions, id)));
   return { ...detail, preview };
 }
 

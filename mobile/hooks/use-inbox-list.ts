@@ -1,57 +1,56 @@
-import { limits, type InboxFilters, type InboxTab } from '@docflow/domain';
-import { useCallback, useState } from 'react';
+import {
+  coversEverything,
+  listDocuments,
+  listTasks,
+  workingSet,
+  type DocumentRow,
+  type InboxFilters,
+  type InboxTab,
+  type TaskRow,
+} from '@docflow/domain';
+import { useMemo } from 'react';
+import { orderedDocuments } from '@/lib/documents/ordered';
+import { queuedReads } from '@/lib/sync/actions';
+import { tasksIn } from '@/lib/sync/cache';
+import { withReads } from '@/lib/sync/reading';
 import { useCache } from '@/stores/cache-store';
-import { useSync } from '@/stores/sync-store';
-import { useServerPages } from './use-server-pages';
+import { useQueue } from '@/stores/queue-store';
+import { useMe } from '@/stores/session-store';
+import { useServerPart, type InboxList, type Lacking } from './use-server-part';
+import { useToday } from './use-today';
 
-export interface InboxList<Row> {
-  rows: Row[];
-  /** There is nothing to show yet, and an answer is on its way. */
-  loading: boolean;
-  /** The server may have more, but cannot be asked. */
-  deviceOnly: boolean;
-  loadingMore: boolean;
-  loadMore(): void;
+export type InboxItem = DocumentRow | TaskRow;
+
+export const isTask = (row: InboxItem): row is TaskRow => 'assigneeId' in row;
+
+function lackingFrom(tab: InboxTab, filters: InboxFilters, sentIsCut: boolean): Lacking {
+  if (coversEverything(filters)) return 'any';
+  if (tab !== 'sent' || !sentIsCut) return 'nothing';
+  return filters.priority || filters.overdue ? 'any' : 'older';
 }
 
-/** What the server may have that the device lacks: nothing, rows past the end, or rows anywhere. */
-export type Lacking = 'nothing' | 'older' | 'any';
-
-interface ServerPart<Row> {
-  extra: Row[];
-  describe(rows: Row[]): InboxList<Row>;
-}
-
-/** The server's share of an Inbox tab, asked for only when the device cannot have it all. */
-export function useServerPart<Row extends { id: string }>(
-  tab: InboxTab,
-  { state, priority, overdue, q }: InboxFilters,
-  lacking: Lacking,
-): ServerPart<Row> {
+/** The device's rows at once, in the server's order, with the server's own merged in when there are any. */
+export function useInboxList(tab: 'tasks', filters: InboxFilters): InboxList<TaskRow>;
+export function useInboxList(tab: InboxTab, filters: InboxFilters): InboxList<InboxItem>;
+export function useInboxList(tab: InboxTab, filters: InboxFilters): InboxList<InboxItem> {
+  const { state, priority, overdue, q } = filters;
+  const { id: userId } = useMe();
+  const today = useToday();
+  const reads = useQueue(queuedReads);
   const entries = useCache((cache) => cache.entries);
-  const partial = useCache((cache) => cache.partial);
-  const filling = useCache((cache) => cache.fresh !== null || cache.lastSyncAt === null);
-  const reachable = useSync(({ online, failing }) => online && !(failing && filling));
-  const [endReachedOn, setEndReachedOn] = useState<InboxTab>();
-  const incomplete = partial || lacking !== 'nothing';
-  const pages = useServerPages<Row>({
-    path: '/inbox',
-    params: { tab, state, priority, overdue: overdue || undefined, q: q?.trim(), limit: limits.pageMax },
-    enabled: partial || lacking === 'any' || (incomplete && endReachedOn === tab),
-    isLocal: useCallback((id: string) => entries.has(id), [entries]),
-  });
-  return {
-    extra: pages.rows,
-    describe: (rows) => ({
-      rows,
-      loading: rows.length === 0 && reachable && (filling || pages.waiting),
-      deviceOnly: pages.failed || (!reachable && (incomplete || filling)),
-      loadingMore: pages.loadingMore,
-      loadMore: () => {
-        if (!incomplete) return;
-        setEndReachedOn(tab);
-        pages.loadMore();
-      },
-    }),
-  };
+  const documents = useMemo(() => withReads(orderedDocuments(entries), reads), [entries, reads]);
+  const tasks = useMemo(() => tasksIn(entries), [entries]);
+  const sentIsCut = useMemo(
+    () => documents.filter((row) => row.sentAt).length >= workingSet.sent,
+    [documents],
+  );
+  const { extra, describe } = useServerPart<InboxItem>(tab, filters, lackingFrom(tab, filters, sentIsCut));
+  const rows = useMemo(() => {
+    const wanted = { state, priority, overdue, q };
+    // Until the server answers for this tab, its rows are still those of the one before.
+    if (tab === 'tasks') return listTasks([...tasks, ...extra.filter(isTask)], userId, wanted, today);
+    const found = extra.filter((row): row is DocumentRow => !isTask(row));
+    return listDocuments(documents.concat(withReads(found, reads)), tab, wanted, today);
+  }, [documents, tasks, extra, reads, userId, tab, state, priority, overdue, q, today]);
+  return describe(rows);
 }

@@ -1,8 +1,9 @@
 import type { TaskBundle, TaskView } from '@docflow/domain';
-import { useMemo } from 'react';
 import { previewTask } from '@/lib/sync/actions';
+import { useQueue } from '@/stores/queue-store';
 import { useBundle, type Detail } from './use-bundle';
 import { useReadNotificationsOf } from './use-notifications';
+import { waitingOn } from './use-queue';
 
 interface TaskDetail extends Detail<TaskBundle> {
   /** With the queued state changes laid over it; for choosing the next buttons. */
@@ -11,8 +12,8 @@ interface TaskDetail extends Detail<TaskBundle> {
 
 export function useTask(id: string): TaskDetail {
   const detail = useBundle<TaskBundle>('task', id);
-  const { bundle, pending } = detail;
-  const preview = useMemo(() => bundle && previewTask(bundle.task, pending), [bundle, pending]);
+  const { bundle } = detail;
+  const preview = useQueue((actions) => bundle && previewTask(bundle.task, waitingOn(actions, id)));
   return { ...detail, preview };
 }
 

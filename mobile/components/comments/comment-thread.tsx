@@ -2,7 +2,8 @@ import type { Comment } from '@docflow/domain';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BelowFold, Column, Section, Text } from '@/components/ui';
-import type { QueuedAction, Subject } from '@/lib/sync/actions';
+import { useWaiting } from '@/hooks/use-queue';
+import type { Subject } from '@/lib/sync/actions';
 import { CommentComposer, type Composer } from './comment-composer';
 import { ConfirmedComment, QueuedComment } from './comment-entry';
 import { EarlierComments } from './earlier-comments';
@@ -10,8 +11,6 @@ import { EarlierComments } from './earlier-comments';
 interface CommentThreadProps {
   subject: Subject;
   bundle: { comments: Comment[]; olderComments?: true };
-  /** The subject's queued actions, of any kind. */
-  pending: QueuedAction[];
   canComment: boolean;
   title?: string;
   composerRef?: Ref<Composer>;
@@ -20,13 +19,12 @@ interface CommentThreadProps {
 export function CommentThread({
   subject,
   bundle: { comments, olderComments },
-  pending,
   canComment,
   title,
   composerRef,
 }: CommentThreadProps): ReactElement {
   const { t } = useTranslation('documents');
-  const queued = pending.filter(({ kind }) => kind === 'comment');
+  const queued = useWaiting(subject.id).filter(({ kind }) => kind === 'comment');
   const isEmpty = comments.length + queued.length === 0;
   return (
     <Section title={title ?? t('comments.title')}>

@@ -2,11 +2,12 @@ import type { TaskRow } from '@docflow/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InboxRow } from '@/components/inbox/inbox-row';
+import { useReader } from '@/components/inbox/use-reader';
 import { DeviceOnlyNote } from '@/components/sync/device-only-note';
-import { TaskListRow } from '@/components/tasks/task-list-row';
 import { Button, Column, Divider, Loader, Section, Text } from '@/components/ui';
+import { useInboxList } from '@/hooks/use-inbox-list';
 import { usePagedList } from '@/hooks/use-paged-list';
-import { useTaskList } from '@/hooks/use-task-list';
 import { useWholeList } from '@/hooks/use-whole-list';
 import { errorText } from '@/lib/api/error-text';
 import { isOffline } from '@/lib/api/errors';
@@ -16,7 +17,8 @@ export function OverseenTasks(): ReactElement {
   const { t } = useTranslation(['dashboard', 'tasks', 'common']);
   const { items, error, hasMore, loadingMore, loadMore } = usePagedList<TaskRow>('/tasks');
   const deserted = useWholeList<TaskRow>('/tasks?needsReassignment=true').data ?? [];
-  const onDevice = useTaskList({}).rows;
+  const onDevice = useInboxList('tasks', {}).rows;
+  const reader = useReader();
   const offline = isOffline(error);
   const known = items ?? (offline ? onDevice : []);
   const tasks = [...deserted, ...known.filter(({ id }) => !deserted.some((task) => task.id === id))];
@@ -37,7 +39,7 @@ export function OverseenTasks(): ReactElement {
         <Column>
           <Divider />
           {tasks.map((task) => (
-            <TaskListRow key={task.id} task={task} selected={false} />
+            <InboxRow key={task.id} row={task} reader={reader} />
           ))}
         </Column>
       )}

@@ -8,17 +8,19 @@ import { Attachments } from '@/components/files/attachments';
 import { usePaneHeader } from '@/components/navigation/split-view';
 import { NotSentList } from '@/components/sync/not-sent-list';
 import { OfflineBanner } from '@/components/sync/offline-banner';
+import { PendingMark } from '@/components/sync/pending-mark';
 import { SlipSheet } from '@/components/timeline/slip-sheet';
-import { Column, IconButton, Row, Screen, Text } from '@/components/ui';
+import { Badges, Column, IconButton, Row, Screen, Text } from '@/components/ui';
 import { useMarkOpened } from '@/hooks/use-document';
 import { useLayout } from '@/hooks/use-layout';
+import { useToday } from '@/hooks/use-today';
 import { sendingPartner } from '@/lib/documents/people';
 import { useMe } from '@/stores/session-store';
 import { syncNow } from '@/stores/sync-store';
 import { ActionBar } from './action-bar';
 import { ActionMenu } from './action-menu';
 import { ActionSheet } from './action-sheet';
-import { DocumentBadges } from './document-badges';
+import { documentBadges } from './badges';
 import { DocumentFacts } from './document-facts';
 import { DocumentNotices } from './document-notices';
 import { LocationCard } from './location-card';
@@ -29,6 +31,7 @@ import type { LoadedDocument } from './with-document';
 function Heading({ document }: { document: DocumentView }): ReactElement {
   const { t } = useTranslation('documents');
   const me = useMe();
+  const today = useToday();
   const partner = document.orgId === me.orgId ? undefined : sendingPartner(document, me);
   const from = partner ?? (document.direction === 'incoming' && document.correspondent);
   return (
@@ -38,13 +41,14 @@ function Heading({ document }: { document: DocumentView }): ReactElement {
       </Text>
       {!!from && <Text color="textSecondary">{t('detail.incomingFrom', { name: from })}</Text>}
       <Row wrap gap="xs">
-        <DocumentBadges document={document} />
+        <Badges of={documentBadges(document, today)} />
+        <PendingMark subjectId={document.id} />
       </Row>
     </Column>
   );
 }
 
-export function DocumentDetail({ bundle, preview, pending }: LoadedDocument): ReactElement {
+export function DocumentDetail({ bundle, preview }: LoadedDocument): ReactElement {
   const { t } = useTranslation('documents');
   const { document } = bundle;
   const me = useMe();
@@ -88,7 +92,7 @@ export function DocumentDetail({ bundle, preview, pending }: LoadedDocument): Re
       {!wide && <OfflineBanner />}
       <Heading document={document} />
       <NotSentList subjectId={document.id} />
-      <DocumentNotices bundle={bundle} pending={pending} />
+      <DocumentNotices bundle={bundle} />
       <LocationCard document={document} />
       <Attachments
         subject={subject}
@@ -100,13 +104,7 @@ export function DocumentDetail({ bundle, preview, pending }: LoadedDocument): Re
         <ReplyThread document={document} />
       )}
       {readsHistory && (
-        <CommentThread
-          subject={subject}
-          bundle={bundle}
-          pending={pending}
-          canComment={canComment}
-          composerRef={composer}
-        />
+        <CommentThread subject={subject} bundle={bundle} canComment={canComment} composerRef={composer} />
       )}
       {sheet === 'menu' && (
         <ActionMenu

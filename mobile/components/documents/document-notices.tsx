@@ -5,11 +5,13 @@ import { PendingMark } from '@/components/sync/pending-mark';
 import { useActionName } from '@/components/sync/use-action-name';
 import { Banner, Card, Column, Row, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
+import { waitingOn } from '@/hooks/use-queue';
 import { useTimeZone } from '@/hooks/use-today';
 import { noticesOf, type Notice } from '@/lib/documents/notices';
 import { nameFor } from '@/lib/documents/people';
 import { formatDateTime } from '@/lib/format/dates';
 import type { QueuedAction } from '@/lib/sync/actions';
+import { useQueue } from '@/stores/queue-store';
 import { useMe } from '@/stores/session-store';
 
 const looks: Record<Notice['kind'], { tone: Tone; icon: IconName }> = {
@@ -32,25 +34,19 @@ function QueuedStep({ action }: { action: QueuedAction }): ReactElement {
   );
 }
 
-interface DocumentNoticesProps {
-  bundle: DocumentBundle;
-  pending: QueuedAction[];
-}
-
-export function DocumentNotices({ bundle, pending }: DocumentNoticesProps): ReactElement | null {
+export function DocumentNotices({ bundle }: { bundle: DocumentBundle }): ReactElement | null {
   const { t } = useTranslation('documents');
   const me = useMe();
   const zone = useTimeZone();
-  const { access, state, needsReassignment } = bundle.document;
+  const { id, access, state, needsReassignment } = bundle.document;
+  const queued = useQueue((actions) => waitingOn(actions, id).filter(({ kind }) => kind !== 'comment'));
   const author = ({ fromUserId, fromName, fromOrgName, handOff }: StepView): string =>
     handOff === 'received' ? `${fromName}, ${fromOrgName}` : nameFor(me, fromUserId ?? undefined, fromName);
   const fallback = ({ kind, step }: Notice): string =>
     kind === 'approved' ? formatDateTime(step.at, zone) : t('notice.noReason');
 
   const notices = [
-    ...pending
-      .filter(({ kind }) => kind !== 'comment')
-      .map((action) => <QueuedStep key={action.key} action={action} />),
+    ...queued.map((action) => <QueuedStep key={action.key} action={action} />),
     needsReassignment && access === 'holder' && (
       <Banner key="stranded" tone="warning" icon="person-off" message={t('notice.stranded')} />
     ),

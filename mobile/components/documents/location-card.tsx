@@ -7,7 +7,7 @@ import { useTimeZone } from '@/hooks/use-today';
 import { whereItIs } from '@/lib/documents/people';
 import { formatDateTime } from '@/lib/format/dates';
 import { useMe } from '@/stores/session-store';
-import { stateLooks } from './state-badge';
+import { stateLooks } from './badges';
 
 export function LocationCard({ document }: { document: DocumentView }): ReactElement {
   const { t } = useTranslation('documents');

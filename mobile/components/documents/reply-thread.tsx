@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenDetail } from '@/components/navigation/split-view';
-import { ListRow, RowGroup, Section } from '@/components/ui';
+import { Badge, ListRow, RowGroup, Section } from '@/components/ui';
 import { useTimeZone } from '@/hooks/use-today';
 import { api } from '@/lib/api/client';
 import { orderedDocuments } from '@/lib/documents/ordered';
@@ -13,7 +13,7 @@ import { remote } from '@/lib/sync/remote';
 import { useCache } from '@/stores/cache-store';
 import { useMe } from '@/stores/session-store';
 import { useSync } from '@/stores/sync-store';
-import { StateBadge } from './state-badge';
+import { stateBadge } from './badges';
 
 function useThread(document: DocumentView): DocumentRow[] {
   const entries = useCache((cache) => cache.entries);
@@ -50,7 +50,7 @@ export function ReplyThread({ document }: { document: DocumentView }): ReactElem
             subtitle={[row.refNo, row.orgName, formatDay(row.createdAt, zone)].join(' · ')}
             onPress={() => open(`/documents/${row.id}`)}
           >
-            <StateBadge state={row.state} />
+            <Badge {...stateBadge(row.state)} />
           </ListRow>
         ))}
       </RowGroup>

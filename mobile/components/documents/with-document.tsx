@@ -6,13 +6,11 @@ import { usePaneHeader } from '@/components/navigation/split-view';
 import { NotSentList } from '@/components/sync/not-sent-list';
 import { Button, EmptyState, ErrorState, Loader, Screen } from '@/components/ui';
 import { useDocument } from '@/hooks/use-document';
-import type { QueuedAction } from '@/lib/sync/actions';
 
 export interface LoadedDocument {
   bundle: DocumentBundle;
   /** With the queued actions laid over it. */
   preview: DocumentView;
-  pending: QueuedAction[];
 }
 
 interface WithDocumentProps {
@@ -24,8 +22,8 @@ interface WithDocumentProps {
 export function WithDocument({ id, children }: WithDocumentProps): ReactElement {
   const { t } = useTranslation('documents');
   const header = usePaneHeader('/inbox');
-  const { status, bundle, preview, pending, retry } = useDocument(id);
-  if (bundle && preview) return children({ bundle, preview, pending });
+  const { status, bundle, preview, retry } = useDocument(id);
+  if (bundle && preview) return children({ bundle, preview });
   return (
     <Screen {...header} title={t('detail.title')}>
       <NotSentList subjectId={id} />

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, FilterChip, Row, SearchField, ToggleChip } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { prepareSearch } from '@/lib/documents/ordered';
+import { device } from '@/lib/sync/device';
 import { setFilters, useInboxView } from '@/stores/inbox-store';
+
+// After the focus has been drawn, and while the finger is on its way to the first key.
+const prepareSoon = (): void => void setTimeout(() => prepareSearch(device.cache.getState().entries), 50);
 
 export function InboxFilterBar(): ReactElement {
   const { t } = useTranslation(['documents', 'tasks', 'common']);
@@ -18,6 +23,7 @@ export function InboxFilterBar(): ReactElement {
       <SearchField
         label={t('inbox.search')}
         value={filters.q ?? ''}
+        onFocus={prepareSoon}
         onChangeText={(q) => setFilters({ q })}
       />
       <Row wrap style={styles.chips}>

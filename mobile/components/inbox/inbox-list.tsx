@@ -1,52 +1,16 @@
-import { inboxTabs, may, type InboxFilters } from '@docflow/domain';
-import { useDeferredValue, type ReactElement } from 'react';
+import { inboxTabs, may } from '@docflow/domain';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { OfflineBanner } from '@/components/sync/offline-banner';
-import { TaskListRow } from '@/components/tasks/task-list-row';
 import { Button, Divider, IconButton, Screen, TabRow } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useDocumentList } from '@/hooks/use-document-list';
 import { useInboxCounts } from '@/hooks/use-inbox-counts';
-import { useTaskList } from '@/hooks/use-task-list';
 import { showTab, useInboxView } from '@/stores/inbox-store';
 import { useMe } from '@/stores/session-store';
-import { DocumentListRow } from './document-row';
 import { InboxFilterBar } from './inbox-filters';
 import { InboxRows } from './inbox-rows';
 import { RowOpener, useOpenRow } from './open-row';
-
-function Documents({ tab, filters }: { tab: 'documents' | 'sent'; filters: InboxFilters }): ReactElement {
-  return (
-    <InboxRows
-      tab={tab}
-      filters={filters}
-      list={useDocumentList(tab, filters)}
-      renderRow={(row, selected) => <DocumentListRow row={row} selected={selected} sent={tab === 'sent'} />}
-    />
-  );
-}
-
-function Tasks({ filters }: { filters: InboxFilters }): ReactElement {
-  return (
-    <InboxRows
-      tab="tasks"
-      filters={filters}
-      list={useTaskList(filters)}
-      renderRow={(task, selected) => <TaskListRow task={task} selected={selected} />}
-    />
-  );
-}
-
-/** The rows follow a moment behind the search box, so that typing never waits for them. */
-function Rows(): ReactElement {
-  const tab = useInboxView((view) => view.tab);
-  const chosen = useInboxView(useShallow(({ filters: { q: _q, ...others } }) => others));
-  const q = useDeferredValue(useInboxView((view) => view.filters.q));
-  const filters = { ...chosen, q };
-  return tab === 'tasks' ? <Tasks filters={filters} /> : <Documents tab={tab} filters={filters} />;
-}
 
 function Tabs(): ReactElement {
   const { t } = useTranslation('documents');
@@ -87,7 +51,7 @@ export function InboxList(): ReactElement {
         <Tabs />
         <InboxFilterBar />
         <Divider />
-        <Rows />
+        <InboxRows />
       </Screen>
     </RowOpener>
   );

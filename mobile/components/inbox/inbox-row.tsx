@@ -1,35 +1,30 @@
-import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { Box, Text, Touchable } from '@/components/ui';
+import { memo, type ReactElement } from 'react';
+import { PendingMark } from '@/components/sync/pending-mark';
+import { Badges, Box, Icon, Row, Text, Touchable } from '@/components/ui';
 import { radius, size, space, typography } from '@/constants/theme';
+import { isTask, type InboxItem } from '@/hooks/use-inbox-list';
 import { themedStyles } from '@/hooks/use-theme';
 import { phrase } from '@/lib/i18n/phrases';
 import { useOpenRow } from './open-row';
+import { documentContent, taskContent } from './row-content';
+import type { Reader } from './use-reader';
 
 interface InboxRowProps {
-  href: Href;
-  selected: boolean;
-  unread?: boolean;
-  /** The bold first line, such as a number. */
-  heading?: string;
-  /** At the end of the first line, such as a time. */
-  aside?: string;
-  title: string;
-  lines: string[];
-  /** Badges. */
-  children: ReactNode;
+  row: InboxItem;
+  reader: Reader;
+  selected?: boolean;
+  sent?: boolean;
 }
 
-export function InboxRow({
-  href,
-  selected,
-  unread,
-  heading,
-  aside,
-  title,
-  lines,
-  children,
+export const InboxRow = memo(function InboxRow({
+  row,
+  reader,
+  selected = false,
+  sent = false,
 }: InboxRowProps): ReactElement {
+  const { href, unread, heading, aside, lines, badges, files } = isTask(row)
+    ? taskContent(row, reader)
+    : documentContent(row, reader, sent);
   const styles = useStyles();
   const open = useOpenRow();
   return (
@@ -55,17 +50,28 @@ export function InboxRow({
         </Box>
       )}
       <Text weight={unread || !heading ? 'semibold' : 'regular'} numberOfLines={2}>
-        {title}
+        {row.title}
       </Text>
-      {lines.map((line) => (
-        <Text key={line} variant="small" color="textMuted" numberOfLines={1}>
+      {lines.map((line, at) => (
+        <Text key={at} variant="small" color="textMuted" numberOfLines={1}>
           {line}
         </Text>
       ))}
-      <Box style={styles.badges}>{children}</Box>
+      <Box style={styles.badges}>
+        <Badges of={badges} />
+        <PendingMark subjectId={row.id} />
+        {!!files && (
+          <Row gap="xxs" role="img" aria-label={phrase('documents:inbox.files', { count: files })}>
+            <Icon name="attach-file" size={size.iconSmall} />
+            <Text variant="caption" color="textMuted">
+              {files}
+            </Text>
+          </Row>
+        )}
+      </Box>
     </Touchable>
   );
-}
+});
 
 /** With a title of one line, one quiet line and one line of badges. */
 export function leastRowHeight(headed: boolean): number {

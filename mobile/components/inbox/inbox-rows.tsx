@@ -1,14 +1,16 @@
 import { foldText, type InboxFilters, type InboxTab } from '@docflow/domain';
-import { usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import { DeviceOnlyNote } from '@/components/sync/device-only-note';
 import { Box, Button, EmptyState, Loader, LongList, type IconName } from '@/components/ui';
-import type { InboxList } from '@/hooks/use-inbox-list';
-import { clearFilters } from '@/stores/inbox-store';
+import { useInboxList } from '@/hooks/use-inbox-list';
+import { useOpenId } from '@/hooks/use-open-in-place';
+import { clearFilters, useInboxView } from '@/stores/inbox-store';
 import { syncNow } from '@/stores/sync-store';
-import { leastRowHeight } from './inbox-row';
+import { InboxRow, leastRowHeight } from './inbox-row';
 import { useOpenRowInPlace } from './use-open-row-in-place';
+import { useReader } from './use-reader';
 
 interface OfTab {
   tab: InboxTab;
@@ -34,19 +36,22 @@ function NoRows({ tab, filters: { q, state, priority, overdue } }: OfTab): React
   return <EmptyState icon={icons[tab]} title={title} message={t(`inbox.empty.${tab}`)} />;
 }
 
-interface InboxRowsProps<Row> extends OfTab {
-  list: InboxList<Row>;
-  renderRow(row: Row, selected: boolean): ReactElement;
+/** The rows follow a moment behind the search box, so that typing never waits for them. */
+function useOfTab(): OfTab {
+  const tab = useInboxView((view) => view.tab);
+  const chosen = useInboxView(useShallow(({ filters: { q: _q, ...others } }) => others));
+  const q = useDeferredValue(useInboxView((view) => view.filters.q));
+  return { tab, filters: { ...chosen, q } };
 }
 
-export function InboxRows<Row extends { id: string }>({
-  list,
-  renderRow,
-  ...ofTab
-}: InboxRowsProps<Row>): ReactElement {
-  const [, , openId] = usePathname().split('/');
+export function InboxRows(): ReactElement {
+  const ofTab = useOfTab();
+  const { tab, filters } = ofTab;
+  const list = useInboxList(tab, filters);
+  const reader = useReader();
+  const openId = useOpenId();
   const listKey = JSON.stringify(ofTab);
-  const rows = useOpenRowInPlace(list.rows, ofTab.tab === 'documents' ? openId : undefined, listKey);
+  const rows = useOpenRowInPlace(list.rows, tab === 'documents' ? openId : undefined, listKey);
   const footer = (
     <Box>
       {list.loadingMore && <Loader inline />}
@@ -55,11 +60,13 @@ export function InboxRows<Row extends { id: string }>({
   );
   return (
     <LongList
-      key={ofTab.tab}
       rows={rows}
+      kind={tab}
       listKey={listKey}
-      leastRowHeight={leastRowHeight(ofTab.tab !== 'tasks')}
-      renderRow={(row) => renderRow(row, row.id === openId)}
+      leastRowHeight={leastRowHeight(tab !== 'tasks')}
+      renderRow={(row) => (
+        <InboxRow row={row} reader={reader} selected={row.id === openId} sent={tab === 'sent'} />
+      )}
       empty={list.loading ? <Loader /> : <NoRows {...ofTab} />}
       footer={footer}
       onEndReached={list.loadMore}

@@ -1,13 +1,15 @@
-import { router, Stack, useSegments, type Href } from 'expo-router';
+import { router, Stack, usePathname, useSegments, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Bordered, type ScreenProps } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
+import { showInPlace } from '@/hooks/use-open-in-place';
 import { themedStyles } from '@/hooks/use-theme';
 import { isTabRoot } from './destinations';
 
 const LIST_SHARE = 0.34;
+const DETAIL = /^\/(?<kind>documents|tasks)\/(?!new$)(?<id>[^/?]+)$/;
 
 /** A stack of screens, with their list always beside them on a tablet. Turning the tablet keeps the stack. */
 export function SplitView({ list }: { list: ReactNode }): ReactElement {
@@ -30,13 +32,12 @@ export function SplitView({ list }: { list: ReactNode }): ReactElement {
 /** Opens a row of the list: in place of the open one on a tablet, on top of the list on a phone. */
 export function useOpenDetail(): (href: Href) => void {
   const { wide } = useLayout();
-  const segments: string[] = useSegments();
-  const replaces = !isTabRoot(segments) && wide;
-  const openPath = `/${segments.filter((segment) => !segment.startsWith('(')).join('/')}`;
+  const replaces = !isTabRoot(useSegments()) && wide;
+  const path = usePathname();
   return (href) => {
+    const [open, next] = [path, href].map((address) => DETAIL.exec(String(address))?.groups);
     if (!replaces) router.push(href);
-    // The screen that is open stays and takes the new row, which costs far less than building it again.
-    else if (typeof href === 'object' && href.pathname === openPath) router.setParams(href.params ?? {});
+    else if (open?.id && next?.id && open.kind === next.kind) showInPlace(open.id, next.id);
     else router.replace(href);
   };
 }

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StateBadge } from '@/components/documents/state-badge';
-import { Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { stateBadge } from '@/components/documents/badges';
+import { Badge, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { formatDate } from '@/lib/format/dates';
@@ -97,7 +97,7 @@ export function TableLine({ line, full }: LineProps & { full: boolean }): ReactE
     party: <Party line={line} />,
     state: (
       <>
-        <StateBadge state={line.state} />
+        <Badge {...stateBadge(line.state)} />
         <Quiet text={!full && line.location} />
       </>
     ),
@@ -159,7 +159,7 @@ export function PhoneLine({ line }: LineProps): ReactElement {
         <Text numberOfLines={2}>{line.title}</Text>
         <Party line={line} />
         <Row>
-          <StateBadge state={line.state} />
+          <Badge {...stateBadge(line.state)} />
           <Column fill>
             <Quiet text={t('documents:people.with', { names: line.location })} />
           </Column>

@@ -6,22 +6,25 @@ import { Attachments } from '@/components/files/attachments';
 import { usePaneHeader } from '@/components/navigation/split-view';
 import { NotSentList } from '@/components/sync/not-sent-list';
 import { OfflineBanner } from '@/components/sync/offline-banner';
-import { Banner, Column, EmptyState, ErrorState, Loader, Row, Screen, Text } from '@/components/ui';
+import { PendingMark } from '@/components/sync/pending-mark';
+import { Badges, Banner, Column, EmptyState, ErrorState, Loader, Row, Screen, Text } from '@/components/ui';
 import { useLayout } from '@/hooks/use-layout';
 import { useMarkTaskOpened, useTask } from '@/hooks/use-task';
+import { useToday } from '@/hooks/use-today';
 import { useMe } from '@/stores/session-store';
 import { syncNow, useSync } from '@/stores/sync-store';
-import { TaskBadges, TaskStateBadge } from './task-badges';
+import { taskBadges } from './badges';
 import { ManagerButtons, ProgressButtons } from './task-buttons';
 import { LinkedDocument, TaskFacts } from './task-facts';
 
 export function TaskScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation('tasks');
   const me = useMe();
+  const today = useToday();
   const { wide } = useLayout();
   const online = useSync((sync) => sync.online);
   const header = { ...usePaneHeader('/inbox'), title: t('task') };
-  const { status, bundle, preview, pending, retry } = useTask(id);
+  const { status, bundle, preview, retry } = useTask(id);
   useMarkTaskOpened(bundle?.task);
 
   if (!bundle || !preview) {
@@ -64,8 +67,8 @@ export function TaskScreen({ id }: { id: string }): ReactElement {
           {task.title}
         </Text>
         <Row wrap gap="xs">
-          <TaskStateBadge state={task.state} />
-          <TaskBadges task={task} />
+          <Badges of={taskBadges(task, today)} />
+          <PendingMark subjectId={id} />
         </Row>
         {!!task.description && (
           <Text color="textSecondary" selectable>
@@ -90,7 +93,6 @@ export function TaskScreen({ id }: { id: string }): ReactElement {
       <CommentThread
         subject={subject}
         bundle={bundle}
-        pending={pending}
         canComment={offered.includes('comment')}
         title={t('detail.notes')}
       />

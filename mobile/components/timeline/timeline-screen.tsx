@@ -8,6 +8,7 @@ import { Chip, Column, EmptyState, IconButton, Row, Screen, Text } from '@/compo
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useWaiting } from '@/hooks/use-queue';
 import { timelineRows } from '@/lib/timeline/rows';
 import { useMe } from '@/stores/session-store';
 import { syncNow } from '@/stores/sync-store';
@@ -17,7 +18,7 @@ import { SlipSheet } from './slip-sheet';
 import { useClock } from './use-clock';
 import { Whereabouts } from './whereabouts';
 
-export function TimelineScreen({ bundle, pending }: LoadedDocument): ReactElement {
+export function TimelineScreen({ bundle }: LoadedDocument): ReactElement {
   const { t } = useTranslation('timeline');
   const { orgId } = useMe();
   const { wide } = useLayout();
@@ -28,6 +29,7 @@ export function TimelineScreen({ bundle, pending }: LoadedDocument): ReactElemen
   const [slipOpen, setSlipOpen] = useState(false);
 
   const { document } = bundle;
+  const pending = useWaiting(document.id);
   const rows = timelineRows(bundle, { pending, orgId, zone: clock.zone, newestFirst });
   const shown = rows.find(({ event }) => event.key === shownId)?.event;
   const header = {

@@ -9,8 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DueBadge } from '@/components/documents/due-badge';
-import { stateLooks } from '@/components/documents/state-badge';
+import { dueBadge, stateLooks } from '@/components/documents/badges';
 import { Badge, Card, Column, Icon, Row, Text } from '@/components/ui';
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
@@ -36,7 +35,7 @@ function Deadline({ document }: { document: DocumentView }): ReactElement | null
       {overdue ? (
         <Badge label={t('now.late', { count: -left })} tone="danger" icon="error-outline" />
       ) : (
-        <DueBadge date={dueOn} overdue={false} />
+        <Badge {...dueBadge(dueOn, false, today)} />
       )}
       {(overdue || left > 1) && (
         <Text variant="small" color="textMuted">

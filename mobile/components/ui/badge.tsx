@@ -6,7 +6,7 @@ import { Box } from './bare';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
@@ -24,6 +24,10 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
     </Box>
   );
 }
+
+/** Those that apply, to go inside a wrapping row. */
+export const Badges = ({ of }: { of: (BadgeProps | false)[] }): ReactElement[] =>
+  of.filter((badge) => badge !== false).map((badge, at) => <Badge key={at} {...badge} />);
 
 const MOST_COUNTED = 99;
 

@@ -1,5 +1,5 @@
 export { Avatar } from './avatar';
-export { Badge, Count, IconDisc } from './badge';
+export { Badge, Badges, Count, IconDisc, type BadgeProps } from './badge';
 export { Banner } from './banner';
 export { Box } from './bare';
 export { BelowFold } from './below-fold';

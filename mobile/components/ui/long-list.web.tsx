@@ -1,12 +1,13 @@
 // In a browser FlatList measures each row on a timer, and draws all of its cells again for each new one.
 import {
+  defaultRangeExtractor,
   measureElement,
   observeElementRect,
   useVirtualizer,
+  type Range,
   type Virtualizer,
 } from '@tanstack/react-virtual';
 import {
-  useCallback,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -16,9 +17,14 @@ import {
   type ReactElement,
 } from 'react';
 import { flushSync } from 'react-dom';
+import { StyleSheet } from 'react-native';
 import { useAfterFrame } from '@/hooks/use-after-frame';
 import { useTheme } from '@/hooks/use-theme';
+import { cssOf, webStyle } from '@/lib/styles/css.web';
+import { pane } from '@/lib/styles/pane';
+import { groundOf } from '@/lib/styles/shared-styles';
 import type { LongListProps } from './long-list-props';
+import { useRowKeys } from './use-row-keys';
 
 /** Drawn beyond each edge, so that a scroll finds them ready. */
 const SPARE_ROWS = 8;
@@ -39,14 +45,20 @@ export function LongList<Row extends { id: string }>({
   const scroller = useRef<HTMLDivElement>(null);
   const { colors } = useTheme();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const keyAt = useRowKeys(rows, listKey);
   const shown = useAfterFrame(listKey);
+  const viewHeight = useRef(0);
+  const firstView = ({ count }: Range): number[] => [
+    ...Array(Math.min(count, Math.ceil(viewHeight.current / leastRowHeight))).keys(),
+  ];
   // eslint-disable-next-line react-hooks/incompatible-library -- no memoized child is given the virtualizer's values
   const list = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scroller.current,
-    getItemKey: useCallback((at: number) => rows[at]?.id ?? at, [rows]),
+    getItemKey: keyAt,
     estimateSize: () => leastRowHeight,
-    overscan: shown ? SPARE_ROWS : 0,
+    overscan: SPARE_ROWS,
+    rangeExtractor: shown ? defaultRangeExtractor : firstView,
     // While the spare rows last, new ones are drawn between frames. Only a gap in the view holds the frame up.
     useFlushSync: false,
     onChange: (own, scrolled) => {
@@ -55,7 +67,12 @@ export function LongList<Row extends { id: string }>({
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
     // Behind another screen everything measures zero, and the list must keep its place.
-    observeElementRect: (own, report) => observeElementRect(own, (rect) => rect.height > 0 && report(rect)),
+    observeElementRect: (own, report) =>
+      observeElementRect(own, (rect) => {
+        if (rect.height === 0) return;
+        viewHeight.current = rect.height;
+        report(rect);
+      }),
     // Only the observer measures: asking each new row its height would lay the page out again for each.
     measureElement: (row, entry, own): number =>
       (entry && measureElement(row, entry, own)) ||
@@ -74,32 +91,31 @@ export function LongList<Row extends { id: string }>({
   }, [atEnd, rows.length, listKey]);
 
   return (
-    // On a ground of its own the browser keeps all rows in one layer.
-    <div ref={scroller} style={{ ...styles.scroller, backgroundColor: colors.background }}>
-      <div ref={list.containerRef} style={styles.rows}>
-        {items.map(({ key, index }) => (
-          <div key={key} ref={list.measureElement} data-index={index} style={styles.row}>
-            {renderRow(rows[index] as Row)}
-          </div>
-        ))}
+    <div style={styles.frame}>
+      {/* On a ground of its own the browser keeps all rows in one layer. */}
+      <div ref={scroller} {...cssOf([pane, scrolling, groundOf(colors.background)])}>
+        <div ref={list.containerRef} style={styles.rows}>
+          {items.map(({ key, index }) => (
+            <div key={key} ref={list.measureElement} data-index={index} style={styles.row}>
+              {renderRow(rows[index] as Row)}
+            </div>
+          ))}
+        </div>
+        {rows.length === 0 && empty}
+        {footer}
       </div>
-      {rows.length === 0 && empty}
-      {footer}
     </div>
   );
 }
 
 const column = { display: 'flex', flexDirection: 'column' } as const;
 
+const { scrolling } = StyleSheet.create({
+  scrolling: webStyle({ ...column, overflowX: 'hidden', overflowY: 'auto', willChange: 'scroll-position' }),
+});
+
 const styles = {
-  scroller: {
-    ...column,
-    flex: 1,
-    overflowX: 'hidden',
-    overflowY: 'auto',
-    contain: 'strict',
-    willChange: 'scroll-position',
-  },
+  frame: { position: 'relative', flex: 1 },
   rows: { position: 'relative', flexShrink: 0 },
   row: { ...column, position: 'absolute', width: '100%', contain: 'content' },
 } satisfies Record<string, CSSProperties>;

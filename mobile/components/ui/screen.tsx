@@ -5,6 +5,7 @@ import { size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { themedStyles } from '@/hooks/use-theme';
+import { pane } from '@/lib/styles/pane';
 import { Box } from './bare';
 import { SafeEdges } from './safe-edges';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -37,7 +38,7 @@ export function Screen({
   const column = [styles.column, { maxWidth: size[width] }];
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={edges} style={styles.fill}>
+      <SafeAreaView edges={edges} style={pane}>
         {title !== undefined && (
           <Box style={column}>
             <ScreenHeader title={title} {...header} />

@@ -34,9 +34,11 @@ export function Column({ gap, align, justify, fill, style, ...props }: StackProp
 export function Row({
   gap = 'sm',
   align = 'center',
+  justify,
+  fill,
   wrap,
   style,
   ...props
 }: StackProps & { wrap?: boolean }): ReactElement {
-  return <Column gap={gap} align={align} {...props} style={[across(wrap), style]} />;
+  return <Box {...props} style={[layoutOf(gap, align, justify, fill), across(wrap), style]} />;
 }

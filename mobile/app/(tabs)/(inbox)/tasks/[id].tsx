@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TaskScreen } from '@/components/tasks/task-screen';
+import { useShownId } from '@/hooks/use-open-in-place';
 
 export default function TaskRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const id = useShownId();
   return <TaskScreen key={id} id={id} />;
 }

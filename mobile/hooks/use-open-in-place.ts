@@ -1,0 +1,35 @@
+// Beside its list, a detail shows the next row at once. The navigators, which cost as much again, follow a frame later.
+import { useIsFocused, useLocalSearchParams, useNavigation, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { useAfterFrame } from './use-after-frame';
+
+const useChange = create<{ from?: string; to?: string }>(() => ({}));
+
+const useSuccessorOf = (id: string | undefined): string | undefined =>
+  useChange(({ from, to }) => (from === id ? to : undefined));
+
+/** Has the open screen, which must use `useShownId`, show another document or task. */
+export function showInPlace(from: string, to: string): void {
+  useChange.setState(from === to ? {} : { from, to }, true);
+}
+
+/** The document or task that is open, as its list sees it. */
+export function useOpenId(): string | undefined {
+  const [, , id] = usePathname().split('/');
+  return useSuccessorOf(id) ?? id;
+}
+
+/** What a screen with an `[id]` in its address is to show. */
+export function useShownId(): string {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
+  const successor = useSuccessorOf(id);
+  const shown = (useIsFocused() && successor) || id;
+  const drawn = useAfterFrame(shown);
+  useEffect(() => {
+    if (drawn && shown !== id) navigation.setParams({ id: shown });
+  }, [drawn, shown, id, navigation]);
+  useEffect(() => () => useChange.setState(({ from, to }) => (from === id ? {} : { from, to }), true), [id]);
+  return shown;
+}
