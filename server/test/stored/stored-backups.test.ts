@@ -36,7 +36,16 @@ test.each(readdirSync(BACKUPS))(
     const { clerk, manager, partner } = clients;
     const bytes = await partner.get(`/attachments/${file.id}/content`);
     expect(createHash('sha256').update(bytes).digest('hex')).toBe(file.sha256);
-    expect((await clerk.all('/inbox?q=de nghi')).map(({ id }) => id)).toEqual([letterId]);
+    for (const query of ['q=de nghi', 'q=kinh phi&tab=sent', 'state=approved', 'state=approved&tab=sent'])
+      expect(await clerk.all(`/inbox?${query}`), query).toMatchObject([{ id: letterId }]);
+    expect(await clerk.all('/inbox?priority=normal')).toMatchObject([
+      { id: replyId, sentAt: null },
+      { sentAt: expect.any(String) },
+    ]);
+    expect(await manager.get('/dashboard')).toMatchObject({
+      documentsByState: { approved: 1, in_circulation: 2 },
+      pendingByDepartment: [{ name: 'Records', count: 1 }, { count: 0 }],
+    });
     expect((await manager.post('/sync', { actions: [approval] })).results).toMatchObject([{ status: 200 }]);
     await route(clerk, { id: replyId }, [toUser(people.manager.saw.me)]);
     expect(await actionsOf(manager, { id: replyId })).toEqual(['route', 'receive', 'route']);

@@ -1,5 +1,5 @@
 // Sets up organizations and people through the real API, as their admins would.
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -16,7 +16,7 @@ export type Person = Client & {
   refreshToken: string;
 };
 
-/** `send` answers whatever the status; the verbs return the body, and throw unless the call succeeded. */
+/** A write has a new key, as the app's do. `send` answers whatever the status; the verbs return the body, and throw unless the call succeeded. */
 export function clientOf(url: string, token?: string) {
   const client = {
     url,
@@ -34,6 +34,7 @@ export function clientOf(url: string, token?: string) {
         headers: {
           ...(this.token && { authorization: `Bearer ${this.token}` }),
           ...(isJson && { 'content-type': 'application/json' }),
+          ...(method !== 'GET' && { 'idempotency-key': randomUUID() }),
           ...headers,
         },
       });

@@ -1,0 +1,22 @@
+import { listDocuments, type InboxFilters } from '@docflow/domain';
+import { expect } from 'vitest';
+import type { Client } from './office';
+
+/** The lists come from projections in SQL; here they must equal the domain's lists over the single views. */
+export async function expectListsToMatchViews(
+  person: Client,
+  { ids, filters, today, limit }: { ids: string[]; filters: InboxFilters[]; today: string; limit: number },
+) {
+  const replies = await Promise.all(ids.map((id) => person.send('GET', `/documents/${id}`)));
+  const views = replies.filter((reply) => reply.status === 200).map((reply) => reply.body);
+  for (const tab of ['documents', 'sent'] as const) {
+    for (const filter of filters) {
+      const rows = await person.all(
+        `/inbox?${new URLSearchParams({ tab, limit: `${limit}`, ...(filter as object) })}`,
+      );
+      expect(listDocuments(views, tab, filter, today), `${tab} ${JSON.stringify(filter)}`).toMatchObject(
+        rows,
+      );
+    }
+  }
+}

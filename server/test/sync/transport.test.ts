@@ -1,0 +1,59 @@
+import { gzipSync } from 'node:zlib';
+import { limits, pulledDocuments } from '@docflow/domain';
+import { expect, test } from 'vitest';
+import { createOrganization, draft, type Person } from '../support/office';
+import { useServer } from '../support/use-server';
+
+const server = useServer();
+
+async function sendPacked({ token }: Person, body: Buffer) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    'content-encoding': 'gzip',
+  };
+  const response = await fetch(`${server.url}/sync`, {
+    method: 'POST',
+    headers,
+    body: Uint8Array.from(body),
+  });
+  return { status: response.status, body: await response.json() };
+}
+
+test('a sync request may be gzipped; its limit is on the unpacked bytes, and damage is refused', async () => {
+  const { admin } = await createOrganization(server.url);
+  const body = { parentType: 'document', parentId: (await draft(admin)).id, text: 'Đã xem '.repeat(200) };
+  const actions = Array.from({ length: 40 }, (_, n) => ({
+    key: `${n}`,
+    method: 'POST',
+    path: '/comments',
+    body,
+  }));
+  const packed = gzipSync(JSON.stringify({ actions }));
+  expect(await sendPacked(admin, packed.subarray(0, -20))).toMatchObject({
+    status: 400,
+    body: { code: 'unreadable' },
+  });
+  expect((await sendPacked(admin, packed)).body.documents[0].comments).toMatchObject(
+    actions.map(() => ({ text: body.text.trim() })),
+  );
+  const padded = gzipSync(`{}${' '.repeat(limits.syncBytes)}`);
+  expect(await sendPacked(admin, padded)).toMatchObject({ status: 413, body: { code: 'too_large' } });
+});
+
+test('a tight pull has the same documents in fewer bytes, and comes only to a device that asks', async () => {
+  const { admin } = await createOrganization(server.url);
+  const { cursor } = await admin.post('/sync', {});
+  for (let n = 0; n < 60; n++) {
+    server.clock.advance(n);
+    await draft(admin, { priority: n % 2 ? 'urgent' : 'normal' });
+  }
+  const [plain, tight] = await Promise.all(
+    [undefined, true].map((tight) => admin.post('/sync', { cursor, tight })),
+  );
+  expect(pulledDocuments(tight)).toEqual(pulledDocuments(plain));
+  const formsIn = ({ documentTable }: { documentTable: object }) =>
+    new Set(JSON.stringify(documentTable).match(/gaps|choices/g));
+  expect([formsIn(plain), formsIn(tight)]).toEqual([new Set(), new Set(['gaps', 'choices'])]);
+  expect(JSON.stringify(tight).length).toBeLessThan(JSON.stringify(plain).length);
+});
