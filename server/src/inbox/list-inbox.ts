@@ -5,7 +5,7 @@ import { keyAfter } from '../api/paging';
 import { listOwnTasks } from '../tasks/list-tasks';
 import { sentRows, waitingRows } from './list-documents';
 import { documentPage } from './rows';
-import { findMatches } from './search';
+import { fewInState, findMatches } from './search';
 
 export const listInbox = query({
   method: 'GET',
@@ -17,7 +17,9 @@ export const listInbox = query({
     const input = call.input();
     if (input.tab === 'tasks') return listOwnTasks(call, input);
     const after = keyAfter(input.cursor, /^\d[\w-]+$/) ?? '';
-    const listing = Object.assign(input, await findMatches(call, input.q), { after });
+    const matches = await findMatches(call, input.q);
+    const ids = matches.ids ?? (await fewInState(call, input.state));
+    const listing = Object.assign(input, matches, { ids, after });
     const rows = input.tab === 'sent' ? sentRows(call, listing) : await waitingRows(call, listing);
     return documentPage(call, rows, input.limit);
   },

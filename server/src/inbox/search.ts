@@ -3,6 +3,7 @@ import { foldText } from '@docflow/domain';
 import { sql } from 'kysely';
 import type { Context } from '../api/endpoint';
 import { containing, type Statement } from '../db/statements';
+import { idInWatchedRank } from './ranks';
 
 // With more matches than this, walking a list in its order fills a page sooner than sorting them all.
 const FEW = 200;
@@ -17,6 +18,8 @@ export interface Matches {
   /** The search, on a row with a custody's `search_text`. */
   condition: Statement;
 }
+
+const ifFew = (ids: string[] | undefined): string[] | null => (ids && ids.length <= FEW ? ids : null);
 
 export async function findMatches(
   { db, actor: { orgId } }: Context,
@@ -34,6 +37,17 @@ export async function findMatches(
     where not exists (
       select from (select text from searchable where org_id = ${orgId} limit ${sql.lit(COMMON.among)}) sample
       where text like ${pattern} offset ${sql.lit(COMMON.matches - 1)})`.execute(db);
-  const ids = rows[0] && rows[0].ids.length <= FEW ? rows[0].ids : null;
-  return { needle, ids, condition: sql`search_text like ${pattern}` };
+  return { needle, ids: ifFew(rows[0]?.ids), condition: sql`search_text like ${pattern}` };
+}
+
+/** The organization's documents in this state, when they are few; otherwise null. */
+export async function fewInState(
+  { db, actor }: Context,
+  state: string | undefined,
+): Promise<string[] | null> {
+  if (!state) return null;
+  const { rows } = await sql<{ ids: string[] }>`
+    select array(select ${idInWatchedRank} from custodies where org_id = ${actor.orgId} and state = ${state}
+      limit ${sql.lit(FEW + 1)}) as ids`.execute(db);
+  return ifFew(rows[0]?.ids);
 }

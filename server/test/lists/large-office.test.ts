@@ -47,6 +47,7 @@ beforeAll(async () => {
 
 const filters: InboxFilters[] = [
   { state: 'approved' },
+  { state: 'in_circulation', priority: 'urgent' },
   { state: 'archived', priority: 'urgent' },
   { state: 'returned', q: 'budget' },
   { state: 'done' },
