@@ -59,7 +59,10 @@ export function DocumentDetail({ bundle, preview }: LoadedDocument): ReactElemen
   const page = useRef<ScrollView>(null);
   const composer = useRef<Composer>(null);
   useMarkOpened(document);
-  useLayoutEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [document.id]);
+  // Beside the list this screen stays, and is given one document after another.
+  useLayoutEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [document.id]);
 
   const subject = { type: 'document', id: document.id } as const;
   const readsHistory = document.access !== 'task';

@@ -13,11 +13,11 @@ const prepareSoon = (): void => void setTimeout(() => prepareSearch(device.cache
 
 export function InboxFilterBar(): ReactElement {
   const { t } = useTranslation(['documents', 'tasks', 'common']);
-  const { tab, filters } = useInboxView();
-  const states =
-    tab === 'tasks'
-      ? taskStates.map((value) => ({ value, label: t(`tasks:state.${value}`) }))
-      : documentStates.map((value) => ({ value, label: t(`state.${value}`) }));
+  const tasks = useInboxView((view) => view.tab === 'tasks');
+  const filters = useInboxView((view) => view.filters);
+  const states = tasks
+    ? taskStates.map((value) => ({ value, label: t(`tasks:state.${value}`) }))
+    : documentStates.map((value) => ({ value, label: t(`state.${value}`) }));
   return (
     <Column gap="xs" style={styles.bar}>
       <SearchField

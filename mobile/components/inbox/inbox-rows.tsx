@@ -1,11 +1,12 @@
 import { foldText, type InboxFilters, type InboxTab } from '@docflow/domain';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { DeviceOnlyNote } from '@/components/sync/device-only-note';
 import { Box, Button, EmptyState, Loader, LongList, type IconName } from '@/components/ui';
 import { useInboxList } from '@/hooks/use-inbox-list';
 import { useOpenId } from '@/hooks/use-open-in-place';
+import { useTypedQuery } from '@/hooks/use-typed-query';
 import { clearFilters, useInboxView } from '@/stores/inbox-store';
 import { syncNow } from '@/stores/sync-store';
 import { InboxRow, leastRowHeight } from './inbox-row';
@@ -36,11 +37,10 @@ function NoRows({ tab, filters: { q, state, priority, overdue } }: OfTab): React
   return <EmptyState icon={icons[tab]} title={title} message={t(`inbox.empty.${tab}`)} />;
 }
 
-/** The rows follow a moment behind the search box, so that typing never waits for them. */
 function useOfTab(): OfTab {
   const tab = useInboxView((view) => view.tab);
   const chosen = useInboxView(useShallow(({ filters: { q: _q, ...others } }) => others));
-  const q = useDeferredValue(useInboxView((view) => view.filters.q));
+  const q = useTypedQuery(useInboxView((view) => view.filters.q));
   return { tab, filters: { ...chosen, q } };
 }
 

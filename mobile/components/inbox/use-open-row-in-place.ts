@@ -6,8 +6,8 @@ export function useOpenRowInPlace<Row extends { id: string }>(
   openId: string | undefined,
   listKey: string,
 ): Row[] {
-  const at = rows.findIndex(({ id }) => id === openId);
-  const key = `${listKey} ${rows[at]?.id}`;
+  const at = openId ? rows.findIndex(({ id }) => id === openId) : -1;
+  const key = at < 0 ? '' : `${listKey} ${openId}`;
   const [place, setPlace] = useState({ key, at });
   if (place.key !== key) setPlace({ key, at });
   if (place.key !== key || place.at >= at) return rows;

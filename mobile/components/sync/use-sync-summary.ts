@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/constants/theme';
 import { useWaitingCount } from '@/hooks/use-queue';
 import { useTimeZone } from '@/hooks/use-today';
 import { formatDateTime } from '@/lib/format/dates';
+import { phrase } from '@/lib/i18n/phrases';
 import { useSync } from '@/stores/sync-store';
 
 interface SyncSummary {
@@ -19,27 +19,35 @@ interface SyncSummary {
 
 /** The state of sync in words, for the banner and the Sync screen. */
 export function useSyncSummary(): SyncSummary {
-  const { t } = useTranslation('sync');
   const { online, failing, lastSyncAt, firstSync } = useSync((status) => status);
   const zone = useTimeZone();
   const count = useWaitingCount();
   const last = lastSyncAt
-    ? t('state.lastSync', { time: formatDateTime(lastSyncAt, zone) })
-    : t('state.neverSynced');
-  const message = count > 0 ? `${last} · ${t('state.waiting', { count })}` : last;
-  if (!online) return { title: t('state.offline'), message, tone: 'warning', icon: 'cloud-off', calm: false };
+    ? phrase('sync:state.lastSync', { time: formatDateTime(lastSyncAt, zone) })
+    : phrase('sync:state.neverSynced');
+  const message = count > 0 ? `${last} · ${phrase('sync:state.waiting', { count })}` : last;
+  if (!online)
+    return { title: phrase('sync:state.offline'), message, tone: 'warning', icon: 'cloud-off', calm: false };
   if (failing)
-    return { title: t('state.failing'), message, tone: 'warning', icon: 'sync-problem', calm: false };
+    return {
+      title: phrase('sync:state.failing'),
+      message,
+      tone: 'warning',
+      icon: 'sync-problem',
+      calm: false,
+    };
   if (firstSync && firstSync.total > 0)
     return {
-      title: t('state.firstSync'),
-      message: t('state.progress', firstSync),
+      title: phrase('sync:state.firstSync'),
+      message: phrase('sync:state.progress', firstSync),
       tone: 'info',
       icon: 'cloud-download',
       calm: false,
       progress: firstSync.done / firstSync.total,
     };
-  if (count > 0) return { title: t('state.sending'), message, tone: 'info', icon: 'sync', calm: true };
-  if (!lastSyncAt) return { title: t('state.firstSync'), message, tone: 'info', icon: 'sync', calm: true };
-  return { title: t('state.upToDate'), message, tone: 'success', icon: 'cloud-done', calm: true };
+  if (count > 0)
+    return { title: phrase('sync:state.sending'), message, tone: 'info', icon: 'sync', calm: true };
+  if (!lastSyncAt)
+    return { title: phrase('sync:state.firstSync'), message, tone: 'info', icon: 'sync', calm: true };
+  return { title: phrase('sync:state.upToDate'), message, tone: 'success', icon: 'cloud-done', calm: true };
 }

@@ -27,7 +27,7 @@ import type { LongListProps } from './long-list-props';
 import { useRowKeys } from './use-row-keys';
 
 /** Drawn beyond each edge, so that a scroll finds them ready. */
-const SPARE_ROWS = 8;
+const SPARE_ROWS = 6;
 
 const hasGap = ({ range, elementsCache, options }: Virtualizer<HTMLDivElement, Element>): boolean =>
   !!range &&
@@ -84,7 +84,7 @@ export function LongList<Row extends { id: string }>({
   const backToTop = useEffectEvent(() => isScrolled && list.scrollToOffset(0));
   useLayoutEffect(() => void backToTop(), [listKey]);
 
-  const atEnd = items.at(-1)?.index === rows.length - 1;
+  const atEnd = (items.at(-1)?.index ?? -1) === rows.length - 1;
   const reachEnd = useEffectEvent(onEndReached);
   useEffect(() => {
     if (atEnd) reachEnd();

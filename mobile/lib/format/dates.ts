@@ -1,4 +1,5 @@
 import { i18n } from '@/lib/i18n';
+import { rememberTexts } from '@/lib/remembered';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -19,8 +20,10 @@ function format(pattern: keyof typeof patterns, instant: string, timeZone: strin
   return formatter.format(new Date(instant));
 }
 
+const recall = rememberTexts();
+
 /** A plain `YYYY-MM-DD` date, which reads the same in every zone. */
-export const formatDate = (date: string): string => format('day', date, 'UTC');
+export const formatDate = (date: string): string => recall(date, () => format('day', date, 'UTC'));
 
 export const formatDay = (instant: string, timeZone?: string): string => format('day', instant, timeZone);
 

@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import { comment, createOffice, draft } from '../server/test/support/office';
+import { button, field, heading } from './support/admin';
+import { PHONE } from './support/devices';
+import { LONGEST_TITLE, openDocument, row, shown, tab } from './support/documents';
+import { expect, test } from './support/fixtures';
+
+const ROW = '[role=button][aria-current]';
+
+/** A clerk with drafts of two heights, in the Inbox's order. */
+async function fillInbox(url: string, count: number) {
+  const { clerk } = await createOffice(url);
+  for (let at = 0; at < count; at++) await draft(clerk, { title: at % 3 ? `Letter ${at}` : LONGEST_TITLE });
+  const documents: any[] = await clerk.all('/inbox');
+  return { clerk, documents };
+}
+
+/** The numbers of the rows in view after the next frame. Fails if they overlap or leave a gap. */
+function rowsInView(page: Page, scrollTo?: number) {
+  return page.evaluate(
+    async ([selector, top]) => {
+      let list = document.querySelector(selector) as HTMLElement;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement as HTMLElement;
+      if (top !== undefined) list.scrollTo(0, top);
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      const view = list.getBoundingClientRect();
+      let covered = view.top;
+      const numbers = [...list.querySelectorAll(selector)].flatMap((each) => {
+        const box = each.getBoundingClientRect();
+        if (box.bottom <= view.top || box.top >= view.bottom) return [];
+        if (Math.abs(Math.max(box.top, view.top) - covered) > 1) throw new Error(`Misplaced at ${covered}`);
+        covered = box.bottom;
+        return /\w+-\d{4}-\d{5}/.exec(each.textContent ?? '')?.[0] ?? [];
+      });
+      if (covered < view.bottom - 1) throw new Error(`Blank from ${covered}`);
+      return numbers;
+    },
+    [ROW, scrollTo] as const,
+  );
+}
+
+test('a long Inbox fills its view after a jump, and starts from the top for a search', async ({
+  server,
+  openAs,
+}) => {
+  const { clerk, documents } = await fillInbox(server.url, 60);
+  const page = await openAs(clerk);
+  await expect(row(page, documents[0].refNo)).toBeVisible();
+  const order = documents.map(({ refNo }) => refNo).join();
+
+  for (const top of [0, 4_000, 3_700, 900, 5_000])
+    expect(order).toContain((await rowsInView(page, top)).join());
+  expect(await page.locator(ROW).count()).toBeLessThan(30);
+
+  await page.getByRole('searchbox').fill('letter');
+  const found = documents.filter(({ title }) => title.startsWith('Letter')).map(({ refNo }) => refNo);
+  expect((await rowsInView(page)).slice(0, 4)).toEqual(found.slice(0, 4));
+});
+
+test('the keyboard walks through rows that were not drawn yet, and opens one', async ({ server, openAs }) => {
+  const { clerk, documents } = await fillInbox(server.url, 30);
+  const page = await openAs(clerk);
+  await row(page, documents[0].refNo).focus();
+
+  for (const { refNo } of documents.slice(1)) {
+    await expect(row(page, refNo)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row(page, refNo)).toBeFocused();
+  }
+  await page.keyboard.press('Enter');
+
+  await expect(heading(page, documents.at(-1).refNo)).toBeVisible();
+  await expect(row(page, documents.at(-1).refNo)).toBeFocused();
+  await tab(page, 'Sent').press('Space');
+  await expect(tab(page, 'Sent')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('on a phone the Inbox is where it was left, after a document', async ({ server, openAs }) => {
+  const { clerk, documents } = await fillInbox(server.url, 40);
+  const page = await openAs(clerk, { viewport: PHONE });
+  await expect(row(page, documents[0].refNo)).toBeVisible();
+  await rowsInView(page, 2_500);
+  // The rows above are measured as they come, which may move the list once more.
+  await page.waitForTimeout(500);
+  const before = await rowsInView(page);
+
+  await openDocument(page, before[1] as string);
+  await button(page, 'Back').click();
+
+  await expect(heading(page, 'Inbox')).toBeVisible();
+  expect(await rowsInView(page)).toEqual(before);
+});
+
+test('the next document opens at its top, with its own address, comments and unsent text', async ({
+  server,
+  openAs,
+}) => {
+  const { clerk, documents } = await fillInbox(server.url, 2);
+  const [first, second] = documents;
+  for (let at = 0; at < 12; at++)
+    for (const each of documents) await comment(clerk, each, `On ${each.refNo}`);
+  const page = await openAs(clerk);
+  await page.goto(`/app/documents/${first.id}`);
+  await field(page, 'Add a comment').fill('Half a thought');
+
+  await openDocument(page, second.refNo);
+  await expect(page).toHaveURL(`/app/documents/${second.id}`);
+  await expect(row(page, second.refNo)).toHaveAttribute('aria-current', 'true');
+  await expect(heading(page, second.title)).toBeInViewport();
+  await expect(shown(page, /^On /)).toHaveText(Array(12).fill(`On ${second.refNo}`));
+  await expect(field(page, 'Add a comment')).toHaveValue('');
+
+  await openDocument(page, first.refNo);
+  await expect(field(page, 'Add a comment')).toHaveValue('Half a thought');
+  await button(page, 'Track').click();
+  await expect(page).toHaveURL(`/app/documents/${first.id}/timeline`);
+  await page.goBack();
+  await expect(heading(page, first.refNo)).toBeVisible();
+});
+
+test('a control shows that it is held down', async ({ server, openAs }) => {
+  const { clerk, documents } = await fillInbox(server.url, 1);
+  const page = await openAs(clerk);
+  await row(page, documents[0].refNo).hover();
+  await expect(row(page, documents[0].refNo)).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+
+  await page.mouse.down();
+
+  await expect(row(page, documents[0].refNo)).toHaveCSS('background-color', 'rgba(17, 24, 28, 0.06)');
+});
