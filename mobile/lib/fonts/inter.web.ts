@@ -5,6 +5,7 @@ import latin from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff
 import vietnamese from '@fontsource-variable/inter/files/inter-vietnamese-wght-normal.woff2';
 import type { TextStyle } from 'react-native';
 import type { Weight } from '@/constants/theme';
+import { ignore } from '@/lib/sync/timing';
 import { ICON_FAMILY, iconFont } from './icons';
 
 // A browser fetches a subset only when the page shows one of its letters. It tries the last one first.
@@ -16,14 +17,20 @@ const subsets: [url: string, unicodeRange: string][] = [
   [latin, 'U+0-FF, U+131, U+152-153, U+2000-206F, U+20AC, U+2122, U+2212'],
 ];
 
-for (const [url, unicodeRange] of subsets) {
-  document.fonts.add(
-    new FontFace('Inter', `url("${url}")`, { unicodeRange, weight: '100 900', display: 'swap' }),
-  );
+// A font that arrives after the first screen has the whole page laid out again, so the usual ones come ahead.
+const fetchedAhead = [latin, vietnamese, cyrillic, iconFont];
+
+function addFont(family: string, url: string, descriptors: FontFaceDescriptors): void {
+  const font = new FontFace(family, `url("${url}")`, descriptors);
+  document.fonts.add(font);
+  if (fetchedAhead.includes(url)) font.load().catch(ignore);
 }
 
+for (const [url, unicodeRange] of subsets)
+  addFont('Inter', url, { unicodeRange, weight: '100 900', display: 'swap' });
+
 // No other font has these letters, so an icon stays blank until its own arrives.
-document.fonts.add(new FontFace(ICON_FAMILY, `url("${iconFont}")`, { display: 'block' }));
+addFont(ICON_FAMILY, iconFont, { display: 'block' });
 
 const fontFamily = 'Inter, system-ui, sans-serif';
 

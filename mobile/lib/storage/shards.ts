@@ -1,7 +1,6 @@
 // The cache's entries, spread over a fixed number of storage values by a hash of their ids.
-import { jsonOf, subjectOf, type Entries, type Entry } from '../sync/cache';
+import { type Entries, type Entry } from '../sync/cache';
 import { mostRelevant, sizeOf } from '../sync/relevance';
-import { parseStored } from './layout';
 
 const SHARDS = 64;
 
@@ -45,19 +44,4 @@ export function packShards(entries: Entries, room: number): Shards {
 export function sameEntries(a: Entry[], b: Entry[]): boolean {
   const inA = new Set(a);
   return a.length === b.length && b.every((entry) => inA.has(entry));
-}
-
-export const encodeShard = (shard: Entry[]): string =>
-  `[${shard.map(({ bundle, size, mark }) => `{"bundle":${jsonOf(bundle)},"size":${size},"mark":${JSON.stringify(mark)}}`).join()}]`;
-
-// Only the outline is checked: validating 2,000 documents would take a tablet seconds at every start.
-const isEntry = (entry: Entry | null): boolean =>
-  typeof entry?.size === 'number' &&
-  Array.isArray(entry.bundle?.comments) &&
-  Boolean(subjectOf(entry.bundle)?.id);
-
-/** Undefined when the shard is missing or damaged. */
-export function decodeShard(text: string | null | undefined): Entry[] | undefined {
-  const shard = parseStored<Entry[]>(text);
-  return Array.isArray(shard) && shard.every(isEntry) ? shard : undefined;
 }

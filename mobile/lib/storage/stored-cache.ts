@@ -3,7 +3,8 @@ import type { Ports } from '../sync/ports';
 import { sizeOf } from '../sync/relevance';
 import { ignore } from '../sync/timing';
 import { parseStored, prefixOf } from './layout';
-import { decodeShard, emptyShards, encodeShard, packShards, sameEntries, type Shards } from './shards';
+import { decodeShard, encodeShard, isInOnePiece } from './shard-text';
+import { emptyShards, packShards, sameEntries, type Shards } from './shards';
 
 /** Raise it whenever a cached shape changes: a cache in another format is fetched again. */
 const FORMAT = 1;
@@ -41,13 +42,15 @@ export class StoredCache {
     const manifest = parseStored<Manifest>(head);
     if (manifest?.format !== FORMAT || !manifest.state?.notifications || !manifest.shards) return emptyCache;
     this.stamp = manifest.stamp;
-    this.written = texts.map((text, at) =>
+    const shards = texts.map((text, at) =>
       text === null && !manifest.shards.includes(at) ? [] : decodeShard(text),
     );
-    const entries = this.written.flatMap((shard) => shard ?? []);
+    // The next save writes a shard from the first release again, in the form that opens faster.
+    this.written = shards.map((shard, at) => (shard?.length && isInOnePiece(texts[at]) ? undefined : shard));
+    const entries = shards.flatMap((shard) => shard ?? []);
     return {
       ...manifest.state,
-      ...(this.written.includes(undefined) && { cursor: null, partial: true }),
+      ...(shards.includes(undefined) && { cursor: null, partial: true }),
       entries: new Map(entries.map((entry) => [subjectOf(entry.bundle).id, entry])),
     };
   }

@@ -52,15 +52,6 @@ export const emptyCache: Cache = {
 export const subjectOf = (bundle: Bundle): { id: string; title: string } =>
   'document' in bundle ? bundle.document : bundle.task;
 
-const texts = new WeakMap<Bundle, string>();
-
-/** Remembered, since a change to one bundle has all the others in its shard stored again. */
-export function jsonOf(bundle: Bundle): string {
-  const text = texts.get(bundle) ?? JSON.stringify(bundle);
-  texts.set(bundle, text);
-  return text;
-}
-
 export const documentsIn = (entries: Entries): DocumentBundle['document'][] =>
   [...entries.values()].flatMap(({ bundle }) => ('document' in bundle ? bundle.document : []));
 
@@ -73,7 +64,7 @@ function changedEntries(before: Entries, changes: Changes, mark: string, sweep: 
     return before;
   const entries = new Map(before);
   const put = (bundle: Bundle, arrived: string): unknown =>
-    entries.set(subjectOf(bundle).id, { bundle, size: jsonOf(bundle).length, mark: arrived });
+    entries.set(subjectOf(bundle).id, { bundle, size: JSON.stringify(bundle).length, mark: arrived });
 
   for (const bundle of [...documents, ...tasks]) put(bundle, mark);
   for (const comment of comments) {

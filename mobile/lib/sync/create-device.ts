@@ -138,9 +138,8 @@ export class Device {
     if (this.account?.owner === sessionOwner(session))
       return void (this.account.credentials.session = session);
     if (this.account) this.close(null);
-    await this.wipeAllBut(session);
     const account = new Account(session, this.around);
-    const cache = await account.load();
+    const [cache] = await Promise.all([account.load(), this.wipeAllBut(session)]);
     this.account = account;
     account.show(justSignedIn ? { ...cache, me: session.user } : cache);
     this.stores.session.setState({ status: 'signedIn', serverUrl: session.serverUrl, endedBy: null });

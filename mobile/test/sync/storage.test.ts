@@ -1,6 +1,7 @@
 import { listDocuments } from '@docflow/domain';
 import { expect, test } from 'vitest';
 import { StorageFullError } from '../../lib/storage/layout';
+import { decodeShard } from '../../lib/storage/shard-text';
 import { applyChanges, documentsIn, emptyCache } from '../../lib/sync/cache';
 import { withinBounds } from '../../lib/sync/relevance';
 import type { Disk } from './support/disk';
@@ -179,6 +180,22 @@ test('2,000 whole documents fit, and a change to one rewrites one shard', async 
   later.account.show(applyChanges(later.cache, { cursor: 'next', more: false, dropDocuments }, () => ''));
   await later.account.engine.finish();
   expect(writes).toBe(2);
+});
+
+test('a cache from the first release opens whole with no signal, and is stored again in the faster form', async () => {
+  await office.clerk.issue(office.manager.id);
+  const { tablet, app } = await tabletOf(office.manager);
+  const { disk } = tablet;
+  await app.account.engine.finish();
+  tablet.powerOff();
+  for (const key of shardKeys(disk)) disk.write(key, JSON.stringify(decodeShard(disk.values.get(key))));
+  tablet.network = noSignal;
+
+  const later = await tablet.launch();
+  expect(later.cache).toMatchObject({ cursor: app.cache.cursor, partial: false });
+  await later.account.engine.finish();
+  expect(shardKeys(disk).filter((key) => disk.values.get(key)!.startsWith('[{'))).toEqual([]);
+  expect(contentOf(await tablet.restart())).toEqual(await freshContent(office.manager));
 });
 
 test('past its bound the cache keeps the front of the Inbox, and says that it is partial', async () => {
