@@ -7,7 +7,7 @@ import { idsTable, type Statement } from '../db/statements';
 import { canRead, reaches } from '../documents/load';
 import { mayMatch } from './marks';
 import { idInRecencyRank, idInWatchedRank } from './ranks';
-import { custodyOf, isOverdue, listedRows } from './rows';
+import { custodyOf, fromSent, isOverdue, listedRows } from './rows';
 import type { Matches } from './search';
 
 const FEW_READABLE = 1_000;
@@ -22,26 +22,34 @@ export interface Listing extends InboxFilters, Matches {
 const enough = ({ limit }: Listing): Statement =>
   sql.lit(1 + (limit > limits.page ? limits.pageMax : limits.page));
 
-/** The first of some `listedRows`, in the order in which they come, that pass the filters. */
-function firstOf({ today }: Context, listing: Listing, rows: Statement, ending = sql``): Statement {
-  const { state, priority, overdue } = listing;
+/** The filters, on `listedRows`. */
+function passes({ today }: Context, { condition, state, priority, overdue }: Listing): Statement {
   const conditions = [
-    listing.condition,
+    condition,
     state && sql`state = ${state}`,
     priority && sql`priority = ${priority}`,
     overdue && isOverdue(today),
   ];
-  return sql`select summary, state, rank, waiting, sent_at, key from (${rows}) listed
-    where ${sql.join(conditions.filter(Boolean), sql` and `)} ${ending} limit ${enough(listing)}`;
+  return sql.join(conditions.filter(Boolean), sql` and `);
 }
 
-const sorted = (context: Context, listing: Listing, ids: Statement, key: Statement): Statement =>
-  firstOf(
-    context,
-    listing,
-    listedRows(context.actor, ids, key),
-    sql`and key > ${listing.after} order by key`,
-  );
+/** The first of some `listedRows`, in the order in which they come, that pass the filters and the condition. */
+const firstOf = (
+  context: Context,
+  listing: Listing,
+  rows: Statement,
+  condition = sql`true`,
+): Statement => sql`
+  select summary, state, rank, waiting, sent_at, key from (${rows}) listed
+  where ${passes(context, listing)} and ${condition} limit ${enough(listing)}`;
+
+/** The Documents tab among a few candidates. Whether the user may read one is asked only until the page is full. */
+function among(context: Context, listing: Listing, ids: Statement): Statement {
+  const rows = listedRows(context.actor, ids, sql`coalesce(i.rank, c.rank)`);
+  const sorted = sql`select * from (${rows}) listed
+    where key > ${listing.after} and ${passes(context, listing)} order by key offset 0`;
+  return firstOf(context, listing, sorted, canRead(context.actor, 'listed.id'));
+}
 
 /**
  * An index's entries in order, from the cursor on, less those that their marks rule out. Lateral joins keep that
@@ -74,7 +82,7 @@ function walkOthers(context: Context, listing: Listing): Statement {
     sql`custodies where org_id = ${actor.orgId} ${inState}`,
   );
   const readable = sql`(select * from ${entries} entry where ${canRead(actor, 'entry.id')} offset 0)`;
-  return firstOf(context, listing, listedRows(actor, readable, sql`listed.rank`), sql`and not waiting`);
+  return firstOf(context, listing, listedRows(actor, readable, sql`listed.rank`), sql`not waiting`);
 }
 
 /** The Documents tab: what is waiting or, under a search or state filter, all that the user may read. */
@@ -82,21 +90,19 @@ export async function waitingRows(context: Context, listing: Listing): Promise<S
   const { db, actor } = context;
   if (!coversEverything(listing)) return walkWaiting(context, listing);
 
-  const among = (ids: Statement): Statement => sorted(context, listing, ids, sql`coalesce(i.rank, c.rank)`);
-  if (listing.ids)
-    return among(
-      sql`(select id from ${idsTable(listing.ids)} found where ${canRead(actor, 'found.id')} offset 0)`,
-    );
+  if (listing.ids) return among(context, listing, idsTable(listing.ids));
   const readable = sql`select document_id as id from access where ${reaches(actor)}`;
   const { rows: many } = await sql`${readable} offset ${sql.lit(FEW_READABLE)} limit 1`.execute(db);
-  if (many.length === 0) return among(sql`(select distinct id from (${readable}) r)`);
+  if (many.length === 0) return among(context, listing, sql`(select distinct id from (${readable}) r)`);
   return sql`(${walkWaiting(context, listing)}) union all (${walkOthers(context, listing)})
     order by key limit ${enough(listing)}`;
 }
 
 export function sentRows(context: Context, listing: Listing): Statement {
   const { actor } = context;
-  if (listing.ids) return sorted(context, listing, idsTable(listing.ids), sql`s.rank`);
-  const entries = walk(listing, sql`${idInRecencyRank} as id, rank`, sql`sent where user_id = ${actor.id}`);
+  const entries = listing.ids
+    ? sql`(select * from (select id, ${fromSent(actor, 'rank')} as rank from ${idsTable(listing.ids)} listed offset 0) found
+        where rank > ${listing.after} order by rank offset 0)`
+    : walk(listing, sql`${idInRecencyRank} as id, rank`, sql`sent where user_id = ${actor.id}`);
   return firstOf(context, listing, listedRows(actor, entries, sql`listed.rank`));
 }

@@ -14,13 +14,16 @@ export const custodyOf = ({ orgId }: Member, documentId: string): Statement =>
 export const isOverdue = (today: string): Statement =>
   sql`(${dueIn('rank')} < ${today} and state = any(${pendingStates}))`;
 
-/** The columns that a page is made from, for each `id` in `listed`. `key` may use its custody `c`, and its `inbox` and `sent` rows `i` and `s`. */
+/** A column of the user's `sent` row for the document `listed.id`. It is looked up only for a row that needs it. */
+export const fromSent = (actor: Member, column: 'at' | 'rank'): Statement =>
+  sql`(select ${sql.ref(column)} from sent where document_id = listed.id and user_id = ${actor.id})`;
+
+/** The columns that a page is made from, for each `id` in `listed`. `key` may use its custody `c` and `inbox` row `i`. */
 export const listedRows = (actor: Member, listed: Statement, key: Statement): Statement => sql`
   select listed.id, c.summary, c.state, c.priority, c.search_text, coalesce(i.rank, c.rank) as rank,
-    i.rank is not null as waiting, s.at as sent_at, ${key} as key
+    i.rank is not null as waiting, ${fromSent(actor, 'at')} as sent_at, ${key} as key
   from ${listed} listed cross join lateral ${custodyOf(actor, 'listed.id')} c
-  left join lateral (select rank from inbox where document_id = listed.id and user_id = ${actor.id} offset 0) i on true
-  left join lateral (select rank, at from sent where document_id = listed.id and user_id = ${actor.id} offset 0) s on true`;
+  left join lateral (select rank from inbox where document_id = listed.id and user_id = ${actor.id} offset 0) i on true`;
 
 /**
  * The first `limit` of such rows, which are in the order of their keys. PostgreSQL joins each stored summary to the
