@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { createAccessTokens } from './accounts/access-tokens';
-import { accountFinder } from './accounts/account';
+import { createAccountFinder } from './accounts/account-finder';
 import { loadSecrets } from './accounts/secrets';
 import { endpoints } from './api/endpoints';
 import { createHttpServer } from './api/http';
@@ -30,7 +30,7 @@ export async function buildApp({ databaseUrl, ...parts }: AppParts): Promise<Fas
     ...parts,
     secrets,
     accessTokens: createAccessTokens(secrets.accessToken),
-    findAccount: accountFinder(parts.db),
+    accounts: createAccountFinder(parts.db),
     wakeUps,
     writes: new Writes(() => services),
   };

@@ -23,15 +23,16 @@ const plainLetters: Record<string, string> = {
 };
 const unplain = new RegExp(`[${Object.keys(plainLetters).join('')}]`, 'g');
 
-/** Text as search compares it: no case, no accents, single spaces. */
-export const foldText = (text: string): string =>
+const foldLetters = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(unplain, (letter) => plainLetters[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(unplain, (letter) => plainLetters[letter] ?? letter);
+
+/** Text as search compares it: no case, no accents, single spaces. */
+export const foldText = (text: string): string =>
+  (/^[ -~]*$/.test(text) ? text.toLowerCase() : foldLetters(text)).replace(/\s+/g, ' ').trim();
 
 /** Folded parts, one a line. A folded query has no line break, so it never matches across two. */
 export const searchTextOf = (parts: (string | null)[]): string =>

@@ -1,5 +1,4 @@
 import { Refusal, type Organization, type Role, type UserProfile, type Viewer } from '@docflow/domain';
-import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Db } from '../db/connect';
 import type { Statement } from '../db/statements';
@@ -55,7 +54,7 @@ export function requireActive(account: Account | undefined): Account {
   return account;
 }
 
-async function loadAccounts(db: Db, sessionIds: readonly string[]): Promise<(Account | undefined)[]> {
+export async function loadAccounts(db: Db, sessionIds: readonly string[]): Promise<(Account | undefined)[]> {
   const { rows } = await sql<{ accounts: Account[] }>`select ${accountsJson(sessionIds)} as accounts`.execute(
     db,
   );
@@ -66,13 +65,3 @@ async function loadAccounts(db: Db, sessionIds: readonly string[]): Promise<(Acc
 /** The active account behind a session. */
 export const loadAccount = async (db: Db, sessionId: string): Promise<Account> =>
   requireActive((await loadAccounts(db, [sessionId]))[0]);
-
-/** Makes a `loadAccount` with which the calls that arrive in one turn of the event loop share a query. */
-export function accountFinder(db: Db): (sessionId: string) => Promise<Account> {
-  const loader = new DataLoader((ids: readonly string[]) => loadAccounts(db, ids), {
-    cache: false,
-    maxBatchSize: 200,
-    batchScheduleFn: setImmediate,
-  });
-  return (sessionId) => loader.load(sessionId).then(requireActive);
-}

@@ -1,10 +1,10 @@
 import { notFound } from '@docflow/domain';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { quickBrotli } from './compression';
 import { refusalFor, Throttled } from './failures';
 import type { Services } from './services';
@@ -40,13 +40,15 @@ export async function createHttpServer({ settings, log }: Services): Promise<Fas
     exposedHeaders: [API_MARK, 'retry-after', 'content-disposition'],
     maxAge: 7_200,
   });
-  await app.register(helmet, {
+  // Fastify's plugin would set Helmet up anew for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"], sandbox: [] },
     },
     strictTransportSecurity: settings.publicUrl.startsWith('https:') && { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     globalDecompression: false,

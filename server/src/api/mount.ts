@@ -2,17 +2,12 @@ import { errorSchema, idempotencyKeyField, parseInput, Refusal } from '@docflow/
 import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import { unauthorized, type Account } from '../accounts/account';
+import type { Account } from '../accounts/account';
+import { authenticating } from './authenticate';
 import { callOf, contextOf } from './call';
 import { JsonText, type Command, type Endpoint, type QueryCall } from './endpoint';
 import { isKnownKey } from './idempotency';
 import type { Services } from './services';
-
-declare module 'fastify' {
-  interface FastifyRequest {
-    account: Account | null;
-  }
-}
 
 const keyHeader = z.object({ 'idempotency-key': idempotencyKeyField.optional() });
 
@@ -31,13 +26,6 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
     ...(isUpload(endpoint) && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
     response: { [status]: reply ?? z.undefined(), default: errorSchema },
   };
-}
-
-async function authenticate(services: Services, request: FastifyRequest): Promise<Account> {
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const sessionId = token && (await services.accessTokens.verify(token, services.clock()));
-  if (!sessionId) throw unauthorized();
-  return services.findAccount(sessionId);
 }
 
 async function runDirectly(endpoint: Command, call: QueryCall<Account>): Promise<unknown> {
@@ -94,10 +82,7 @@ export function mountEndpoints(app: FastifyInstance, services: Services, endpoin
       url: endpoint.path,
       schema: schemaOf(endpoint),
       ...endpoint.transport,
-      async onRequest(request, reply) {
-        reply.header('cache-control', 'no-store');
-        if (endpoint.access !== 'public') request.account = await authenticate(services, request);
-      },
+      ...authenticating(services, endpoint),
       handler: (request, reply) => answer(services, endpoint, request, reply),
     });
   };

@@ -1,5 +1,5 @@
 import type { AccessTokens } from '../accounts/access-tokens';
-import type { Account } from '../accounts/account';
+import type { AccountFinder } from '../accounts/account-finder';
 import type { Secrets } from '../accounts/secrets';
 import type { Db } from '../db/connect';
 import type { FileStore } from '../files/file-store';
@@ -18,8 +18,7 @@ export interface Services {
   clock: () => Date;
   secrets: Secrets;
   accessTokens: AccessTokens;
-  /** The active account behind a session. */
-  findAccount(sessionId: string): Promise<Account>;
+  accounts: AccountFinder;
   wakeUps: WakeUps;
   writes: Writes;
 }

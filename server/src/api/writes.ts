@@ -4,7 +4,8 @@ import type { Job } from './endpoint';
 import { documentOf, keyTurn, replyOf, runCommands, type Outcome } from './run-commands';
 import type { Services } from './services';
 
-const LANES = 2;
+/** How many shared transactions run at once. Whatever comes meanwhile waits, and goes together. */
+const LANES = 3;
 /** A transaction that is slow, or waits for a lock, holds back others for no longer than this. */
 const PATIENCE_MS = 50;
 /** Each takes two locks, and PostgreSQL has room for 64 a connection on average. */
