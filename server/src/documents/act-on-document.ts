@@ -30,7 +30,7 @@ async function giveBack(
 ): Promise<void> {
   const sender = position.standing.returnTo;
   if (!sender) return;
-  const [[reachable] = []] = await findReachable(call.db, [{ orgId: call.actor.orgId, ids: [sender.id] }]);
+  const [[reachable] = []] = await findReachable(call.db, [{ orgId: call.actor.orgId, parties: [sender] }]);
   requireReturnable(change, sender, reachable !== undefined);
   returnDocument(change, position, reachable ?? sender, call.input());
   if (reachable) return;

@@ -27,20 +27,23 @@ const reachable = (orgId: string | Statement): Statement => sql`(
   from partner_links l join organizations o
     on o.id = case l.from_org_id when ${orgId} then l.to_org_id else l.from_org_id end
   where l.state = 'active' and ${orgId} in (l.from_org_id, l.to_org_id)
+    -- The same again, in the terms of the index that finds the link with one given partner.
+    and (least(l.from_org_id, l.to_org_id), greatest(l.from_org_id, l.to_org_id)) = (least(o.id, ${orgId}), greatest(o.id, ${orgId}))
   union all
   select 'user', 3, id, display_name, (select name from departments where id = u.department_id), search_text
   from users u where org_id = ${orgId} and active)`;
 
-/** For each organization, those of its ids that it can route to. */
+/** For each organization, those of the parties that it can route to. */
 export async function findReachable(
   db: Db,
-  asked: { orgId: string | null; ids: string[] }[],
+  asked: { orgId: string | null; parties: Pick<Party, 'type' | 'id'>[] }[],
 ): Promise<Party[][]> {
   const { rows } = await sql<{ parties: Party[] }>`
     select (
-      select coalesce(json_agg(json_build_object('type', type, 'id', id, 'name', name)), '[]')
-      from unnest(t.ids) wanted, lateral (select * from ${reachable(sql`t."orgId"`)} party where id = wanted offset 0) found
-    ) as parties from ${rowsOf(asked, '"orgId" id, ids text[]')}`.execute(db);
+      select coalesce(json_agg(found), '[]') from json_to_recordset(t.parties) wanted(type text, id id), lateral (
+        select type, id, name from ${reachable(sql`t."orgId"`)} party
+        where type = wanted.type and id = wanted.id offset 0) found
+    ) as parties from ${rowsOf(asked, '"orgId" id, parties json')}`.execute(db);
   return rows.map((row) => row.parties);
 }
 

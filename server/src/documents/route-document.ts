@@ -30,7 +30,10 @@ export const routeDocument = command({
       db,
       jobs.map(({ caller, raw }) => ({
         orgId: caller.orgId,
-        ids: routeInput.safeParse(raw).data?.recipients.map(({ toId }) => toId) ?? [],
+        parties:
+          routeInput
+            .safeParse(raw)
+            .data?.recipients.map(({ toType, toId }) => ({ type: toType, id: toId })) ?? [],
       })),
     ),
   async run(call) {

@@ -97,3 +97,28 @@ test('link requests that cross make one link, which only the addressee accepts',
   await from.admin.post(`/partners/${link.id}/revoke`);
   expect((await to.admin.post('/partners', { code: from.code })).state).toBe('pending');
 });
+
+test("a sign-in that has ended is refused as such at once, before any fault in a document call's form", async () => {
+  const { admin, clerk, staff } = await createOffice(server.url);
+  const { id } = await draft(clerk);
+  const statusesFor = async (person: typeof clerk) => {
+    const headers = { authorization: `Bearer ${person.token}` };
+    const replies = await Promise.all([
+      person.send('POST', `/documents/${id}/read`),
+      person.send('POST', '/documents/no%20id/read'),
+      person.send('POST', `/documents/${id}/read`, {}, { 'idempotency-key': 'k'.repeat(999) }),
+      fetch(`${server.url}/documents/${id}/read`, { method: 'POST', headers, body: '{' }),
+    ]);
+    return replies.map(({ status }) => status);
+  };
+  expect([await statusesFor(clerk), await statusesFor(staff)]).toEqual([
+    [204, 404, 422, 400],
+    [404, 404, 422, 400],
+  ]);
+  await clerk.post('/auth/logout', { refreshToken: clerk.refreshToken });
+  await admin.patch(`/users/${staff.id}`, { active: false });
+  expect([await statusesFor(clerk), await statusesFor(staff)]).toEqual([
+    [401, 401, 401, 401],
+    [403, 403, 403, 403],
+  ]);
+});

@@ -137,7 +137,10 @@ export async function validCalls(url: string): Promise<Record<string, () => Prom
 
     async 'POST /sync'() {
       const action = { key: unique(), method: 'PATCH', path: '/tasks/none', body: {} };
-      return [spare.admin, { cursor: (await spare.admin.post('/sync', {})).cursor, actions: [action] }];
+      return [
+        spare.admin,
+        { cursor: (await spare.admin.post('/sync', {})).cursor, actions: [action], tight: true },
+      ];
     },
     'POST /sync/wait': async () => [staff, { cursor: null }],
   };
