@@ -2,13 +2,16 @@ import type { DocumentState, Party } from '../documents/shapes';
 import type { NotificationKind } from '../people/notifications';
 import { custodyOf, type Custody, type DocumentRecord, type Hold, type Step } from './record';
 
+/** It only tells a step from the others of its document, and every device carries thousands. */
+const STEP_ID_LENGTH = 10;
+
 /** Who acts, and when. The server passes in everything that is not pure. */
 export interface Moment {
   actor: { id: string; displayName: string; orgId: string };
   orgName: string;
   now: string;
   tick: number;
-  newId: () => string;
+  newId: (length?: number) => string;
 }
 
 /** Tells the members of an audience about a delivery. */
@@ -74,7 +77,7 @@ export class Change {
   addStep(details: StepDetails, to: Party = this.self): Step {
     const { actor, now, tick, newId } = this.moment;
     const step: Step = {
-      id: newId(),
+      id: newId(STEP_ID_LENGTH),
       tick,
       at: now,
       fromUserId: actor.id,

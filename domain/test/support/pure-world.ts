@@ -39,7 +39,7 @@ export function pureWorld(): World & { records: Map<string, domain.DocumentRecor
     orgName: 'An office',
     now: new Date(Date.parse(TODAY) + ++count * 1000).toISOString(),
     tick: count,
-    newId,
+    newId: () => newId(),
   });
   const reachable = ({ orgId }: Member): domain.Party[] => [
     ...staffOf(orgId)

@@ -22,12 +22,15 @@ import { requireThreadReader } from './list-comments';
 
 type CommentCall = CommandCall<Member, z.output<typeof commentInput>>;
 
+/** 71 bits, which is plenty for an id that no path names. */
+const ID_LENGTH = 12;
+
 const storeComments = inserting('comments', 'id text, parent_id text, org_id text, data json');
 
 function writeComment({ actor, now, outbox, input }: CommentCall): Comment {
   const { parentType, parentId, text, actedAt } = input();
   const comment: Comment = {
-    id: newId(),
+    id: newId(ID_LENGTH),
     parentType,
     parentId,
     authorId: actor.id,

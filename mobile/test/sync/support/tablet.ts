@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { DocumentBundle, StateAction, TaskBundle } from '@docflow/domain';
 import { getAdapter } from 'axios';
@@ -141,7 +141,7 @@ export class App {
     const { disk } = tablet;
     return {
       defaultServerUrl: tablet.serverUrl,
-      newKey: randomUUID,
+      newKey: () => randomBytes(12).toString('base64url'),
       storage: {
         keys: () => this.io(() => [...disk.values.keys()]),
         read: (keys) => this.io(() => keys.map((key) => disk.values.get(key) ?? null)),
