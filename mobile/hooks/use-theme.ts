@@ -9,15 +9,14 @@ export function useTheme(): { scheme: Scheme; colors: Colors } {
   return { scheme, colors: palettes[scheme] };
 }
 
-/** Makes one style sheet per theme, once, and returns the hook that picks the current one. */
+/** Makes one style sheet per theme, when it is first needed, and returns the hook that picks the current one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   describe: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(describe(palettes.light)),
-    dark: StyleSheet.create(describe(palettes.dark)),
-  };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetOf = (scheme: Scheme): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(describe(palettes[scheme])));
   return function useStyles() {
-    return sheets[useContext(SchemeContext)];
+    return sheetOf(useContext(SchemeContext));
   };
 }
