@@ -1,14 +1,16 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { MembersOnly } from '@/components/navigation/gates';
 import { BesideNavigation, MainNavigation } from '@/components/navigation/main-navigation';
 import { PushHost } from '@/components/notifications/push-host';
 import { useLayout } from '@/hooks/use-layout';
+import { warmUp } from '@/lib/launch/warm-up';
 
 export const unstable_settings = { anchor: '(inbox)' };
 
 export default function TabsLayout(): ReactElement {
   const { wide } = useLayout();
+  useEffect(() => warmUp(), []);
   return (
     <MembersOnly>
       <BesideNavigation>

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { codeInput } from '@/components/account/input-kinds';
-import { Button, EmptyState, FormSheet, FormText, Section, Text } from '@/components/ui';
+import { BelowFold, Button, EmptyState, FormSheet, FormText, Section, Text } from '@/components/ui';
 import { useSchemaForm, useSubmit } from '@/hooks/use-schema-form';
 import { useWholeList } from '@/hooks/use-whole-list';
 import { administer } from '@/lib/admin/administer';
@@ -17,6 +17,7 @@ import { awaitsOurAnswer, PartnerCard } from './partner-card';
 
 // Two admins often link while on the phone to each other, so the other's answer shows by itself.
 const RELOAD_MS = 5_000;
+const SCREENFUL = 5;
 
 function RequestSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation('admin');
@@ -49,11 +50,11 @@ function RequestSheet({ onClose }: { onClose(): void }): ReactElement {
 
 function Links({ title, links }: { title: string; links: PartnerLink[] }): ReactElement | null {
   if (links.length === 0) return null;
+  const cards = links.map((link) => <PartnerCard key={link.id} link={link} />);
   return (
     <Section title={title}>
-      {links.map((link) => (
-        <PartnerCard key={link.id} link={link} />
-      ))}
+      {cards.slice(0, SCREENFUL)}
+      {cards.length > SCREENFUL && <BelowFold>{cards.slice(SCREENFUL)}</BelowFold>}
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { Card, Column, Row, ShowMore, Text } from '@/components/ui';
 import { size, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -22,6 +22,8 @@ interface BarChartProps {
 
 /** One in a thousand must still show as a bar. */
 const LEAST_PERCENT = 2;
+/** A ministry has hundreds, and they come longest first. */
+const FIRST_BARS = 8;
 
 function BarRow({ bar: { label, count, color }, most }: { bar: Bar; most: number }): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -63,11 +65,15 @@ export function BarChart({ title, empty, bars }: BarChartProps): ReactElement {
           {empty}
         </Text>
       ) : (
-        <Column gap="md" role="list">
-          {bars.map((bar) => (
-            <BarRow key={bar.key} bar={bar} most={most} />
-          ))}
-        </Column>
+        <ShowMore items={bars} first={FIRST_BARS}>
+          {(shown) => (
+            <Column gap="md" role="list">
+              {shown.map((bar) => (
+                <BarRow key={bar.key} bar={bar} most={most} />
+              ))}
+            </Column>
+          )}
+        </ShowMore>
       )}
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorState, Loader, Screen } from '@/components/ui';
+import { Banner, BelowFold, ErrorState, Loader, Screen } from '@/components/ui';
 import { useTimeZone } from '@/hooks/use-today';
 import { errorText } from '@/lib/api/error-text';
 import { formatDateTime } from '@/lib/format/dates';
@@ -29,7 +29,9 @@ export function DashboardScreen(): ReactElement {
     >
       {error && <Banner tone="warning" icon="cloud-off" title={errorText(error)} message={t('stale')} />}
       <Charts counts={reading.counts} />
-      <OverseenTasks />
+      <BelowFold>
+        <OverseenTasks />
+      </BelowFold>
     </Screen>
   );
 }

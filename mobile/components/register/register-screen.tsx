@@ -136,7 +136,8 @@ export function RegisterScreen(): ReactElement {
             renderItem={({ item }) =>
               wide ? <TableLine line={item} full={full} /> : <PhoneLine line={item} />
             }
-            initialNumToRender={15}
+            initialNumToRender={12}
+            maxToRenderPerBatch={4}
             onEndReached={loadMore}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"

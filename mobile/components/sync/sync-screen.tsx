@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Column, Screen, Section, Text } from '@/components/ui';
+import { Banner, Button, Card, Column, Screen, Section, ShowMore, Text } from '@/components/ui';
 import { useNotSent, useWaiting } from '@/hooks/use-queue';
 import { errorText } from '@/lib/api/error-text';
 import type { QueuedAction } from '@/lib/sync/actions';
@@ -16,16 +16,11 @@ import { SummaryBanner } from './summary-banner';
 const PAGE = 20;
 
 function Actions({ actions }: { actions: QueuedAction[] }): ReactElement {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(PAGE);
   return (
     <Column gap="sm">
-      {actions.slice(0, shown).map((action) => (
-        <ActionCard key={action.key} action={action} named />
-      ))}
-      {actions.length > shown && (
-        <Button variant="ghost" label={t('showMore')} onPress={() => setShown(shown + PAGE)} />
-      )}
+      <ShowMore items={actions} first={PAGE}>
+        {(shown) => shown.map((action) => <ActionCard key={action.key} action={action} named />)}
+      </ShowMore>
     </Column>
   );
 }

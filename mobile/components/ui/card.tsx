@@ -3,6 +3,7 @@ import { radius, shadow, size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { Box } from './bare';
 import type { BoxProps } from './bare-props';
+import { BelowFold } from './below-fold';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -15,17 +16,21 @@ export function Card({ style, ...props }: BoxProps): ReactElement {
   return <Box {...props} style={[styles.card, styles.padded, style]} />;
 }
 
+const SCREENFUL = 10;
+
 /** A card of rows, with a hairline between each two. */
 export function RowGroup({ children, style, ...props }: BoxProps): ReactElement {
   const styles = useStyles();
+  const rows = Children.toArray(children).map((row, index) => (
+    <Fragment key={isValidElement(row) ? row.key : index}>
+      {index > 0 && <Divider />}
+      {row}
+    </Fragment>
+  ));
   return (
     <Box {...props} style={[styles.card, styles.clipped, style]}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+      {rows.slice(0, SCREENFUL)}
+      {rows.length > SCREENFUL && <BelowFold>{rows.slice(SCREENFUL)}</BelowFold>}
     </Box>
   );
 }

@@ -22,6 +22,7 @@ export { Screen, type ScreenProps } from './screen';
 export { goBack, ScreenHeader } from './screen-header';
 export { Select } from './select';
 export { Sheet } from './sheet';
+export { ShowMore } from './show-more';
 export { Column, Row } from './stack';
 export { EmptyState, ErrorState, Loader } from './states';
 export { TabRow } from './tab-row';
