@@ -52,7 +52,8 @@ export async function transact<Result, First = undefined>(
   const taken = new Set<string>();
   const result = await withPipeline(services.db, async ({ db, send, settled }) => {
     const takeTurns = (names: string[]): void => {
-      const needed = names.filter((name) => taken.size < taken.add(name).size);
+      const needed = [...new Set(names)].filter((name) => !taken.has(name));
+      for (const name of needed) taken.add(name);
       if (lock !== 'people' && needed.length > 0) send(takingTurns(needed));
     };
     try {

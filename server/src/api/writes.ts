@@ -22,11 +22,12 @@ const canShare = (job: Job): boolean => job.key !== undefined && documentOf(job)
 
 /** As many jobs from the front as can go in one transaction; none if the first cannot share. */
 function sharable(jobs: Job[]): Job[] {
-  const keys = new Set<string | undefined>();
-  const end = jobs.findIndex(
-    (job, index) => index === JOBS_A_TRANSACTION || !canShare(job) || keys.size === keys.add(job.key).size,
-  );
-  return end < 0 ? jobs : jobs.slice(0, end);
+  const front = new Map<string | undefined, Job>();
+  for (const job of jobs.slice(0, JOBS_A_TRANSACTION)) {
+    if (!canShare(job) || front.has(job.key)) break;
+    front.set(job.key, job);
+  }
+  return [...front.values()];
 }
 
 export class Writes {
@@ -64,16 +65,19 @@ export class Writes {
     while (this.busyLanes < LANES && this.waiting.length > 0) void this.commit(this.takeWaiting());
   }
 
+  /** As many callers from the front as fit in one transaction, with no key twice. */
   private takeWaiting(): Waiting[] {
     const keys = new Set<string>();
-    const end = this.waiting.findIndex(({ jobs }) => {
-      const expected = keys.size + jobs.length;
-      for (const key of jobs.flatMap(keyTurn)) keys.add(key);
-      return keys.size < expected || expected > JOBS_A_TRANSACTION;
-    });
+    let count = 0;
+    for (const { jobs } of this.waiting) {
+      const own = jobs.flatMap(keyTurn);
+      if (keys.size + own.length > JOBS_A_TRANSACTION || own.some((key) => keys.has(key))) break;
+      for (const key of own) keys.add(key);
+      count++;
+    }
     const orgOf = ({ jobs }: Waiting): string => jobs[0]?.caller.orgId ?? '';
     // In one order everywhere, since each may lock its organization's counter of incoming numbers.
-    return this.waiting.splice(0, end < 0 ? Infinity : end).sort((a, b) => compareText(orgOf(a), orgOf(b)));
+    return this.waiting.splice(0, count).sort((a, b) => compareText(orgOf(a), orgOf(b)));
   }
 
   private async commit(group: Waiting[]): Promise<void> {
