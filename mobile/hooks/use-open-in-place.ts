@@ -1,4 +1,4 @@
-// Beside its list, a detail shows the next row at once. The navigators, which cost as much again, follow a frame later.
+// Beside its list, a detail shows the next row at once. The navigators cost as much again, and follow.
 import { useIsFocused, useLocalSearchParams, useNavigation, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
@@ -14,6 +14,10 @@ export function showInPlace(from: string, to: string): void {
   useChange.setState(from === to ? {} : { from, to }, true);
 }
 
+function forgetChangeOf(id: string): void {
+  if (useChange.getState().from === id) useChange.setState({}, true);
+}
+
 /** The document or task that is open, as its list sees it. */
 export function useOpenId(): string | undefined {
   const [, , id] = usePathname().split('/');
@@ -25,11 +29,12 @@ export function useShownId(): string {
   const { id } = useLocalSearchParams<{ id: string }>();
   const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
   const successor = useSuccessorOf(id);
-  const shown = (useIsFocused() && successor) || id;
+  const focused = useIsFocused();
+  const shown = (focused && successor) || id;
   const drawn = useAfterFrame(shown);
   useEffect(() => {
     if (drawn && shown !== id) navigation.setParams({ id: shown });
   }, [drawn, shown, id, navigation]);
-  useEffect(() => () => useChange.setState(({ from, to }) => (from === id ? {} : { from, to }), true), [id]);
+  useEffect(() => (focused ? () => forgetChangeOf(id) : undefined), [id, focused]);
   return shown;
 }

@@ -1,11 +1,11 @@
 import { inboxTabs, may } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '@/components/sync/offline-banner';
 import { Button, Divider, IconButton, Screen, TabRow } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useInboxCounts } from '@/hooks/use-inbox-counts';
+import { phrase } from '@/lib/i18n/phrases';
 import { showTab, useInboxView } from '@/stores/inbox-store';
 import { useMe } from '@/stores/session-store';
 import { InboxFilterBar } from './inbox-filters';
@@ -13,26 +13,32 @@ import { InboxRows } from './inbox-rows';
 import { RowOpener, useOpenRow } from './open-row';
 
 function Tabs(): ReactElement {
-  const { t } = useTranslation('documents');
   const tab = useInboxView((view) => view.tab);
   const { unreadDocuments, openTasks } = useInboxCounts();
   const counts = { documents: unreadDocuments, tasks: openTasks, sent: 0 };
-  const tabs = inboxTabs.map((value) => ({ value, label: t(`inbox.tab.${value}`), count: counts[value] }));
+  const tabs = inboxTabs.map((value) => ({
+    value,
+    label: phrase(`documents:inbox.tab.${value}`),
+    count: counts[value],
+  }));
   return <TabRow tabs={tabs} value={tab} onChange={showTab} />;
 }
 
 function HeaderActions(): ReactElement {
-  const { t } = useTranslation('documents');
   const me = useMe();
   const open = useOpenRow();
   const assigns = useInboxView((view) => view.tab === 'tasks') && may.assignTasks(me);
   return (
     <>
-      <IconButton icon="qr-code-scanner" label={t('inbox.scan')} onPress={() => open('/scan')} />
+      <IconButton
+        icon="qr-code-scanner"
+        label={phrase('documents:inbox.scan')}
+        onPress={() => open('/scan')}
+      />
       {(assigns || may.createDocuments(me)) && (
         <Button
-          label={t(assigns ? 'inbox.assignTask' : 'inbox.new')}
-          aria-label={t(assigns ? 'inbox.assignTask' : 'inbox.newDocument')}
+          label={phrase(`documents:inbox.${assigns ? 'assignTask' : 'new'}`)}
+          aria-label={phrase(`documents:inbox.${assigns ? 'assignTask' : 'newDocument'}`)}
           icon="add"
           compact
           onPress={() => open(assigns ? '/tasks/new' : '/documents/new')}
@@ -43,10 +49,9 @@ function HeaderActions(): ReactElement {
 }
 
 export function InboxList(): ReactElement {
-  const { t } = useTranslation('documents');
   return (
     <RowOpener>
-      <Screen title={t('inbox.title')} actions={<HeaderActions />} scroll={false}>
+      <Screen title={phrase('documents:inbox.title')} actions={<HeaderActions />} scroll={false}>
         <OfflineBanner style={styles.banner} />
         <Tabs />
         <InboxFilterBar />

@@ -10,5 +10,5 @@ const lookUp = (key: string, values?: TOptions): string =>
     String(i18n.t(key as never, values as never)),
   );
 
-/** `t` for what every row of a list says, where `useTranslation` would cost more than the rest of the row. */
+/** `t` for what is drawn often, such as rows, where `useTranslation` would cost more than the drawing. */
 export const phrase = lookUp as TFunction<['common', ...(keyof typeof en)[]]>;
