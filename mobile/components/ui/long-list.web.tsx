@@ -11,8 +11,8 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
-  useReducer,
   useRef,
+  useState,
   type CSSProperties,
   type ReactElement,
 } from 'react';
@@ -44,9 +44,10 @@ export function LongList<Row extends { id: string }>({
 }: LongListProps<Row>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
   const { colors } = useTheme();
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const [lastGap, noteGap] = useState<{ listKey: string }>();
   const keyAt = useRowKeys(rows, listKey);
-  const shown = useAfterFrame(listKey);
+  // A new list begins with only what fills its view, unless it is scrolled at once.
+  const shown = useAfterFrame(listKey) || lastGap?.listKey === listKey;
   const viewHeight = useRef(0);
   const firstView = ({ count }: Range): number[] => [
     ...Array(Math.min(count, Math.ceil(viewHeight.current / leastRowHeight))).keys(),
@@ -59,10 +60,10 @@ export function LongList<Row extends { id: string }>({
     estimateSize: () => leastRowHeight,
     overscan: SPARE_ROWS,
     rangeExtractor: shown ? defaultRangeExtractor : firstView,
-    // While the spare rows last, new ones are drawn between frames. Only a gap in the view holds the frame up.
+    // New rows are drawn between frames. Only a gap in the view holds a frame up.
     useFlushSync: false,
     onChange: (own, scrolled) => {
-      if (scrolled && hasGap(own)) flushSync(redraw);
+      if (scrolled && hasGap(own)) flushSync(() => noteGap({ listKey }));
     },
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
