@@ -2,7 +2,7 @@ import '@/lib/i18n';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useReducer, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { InsecureNotice } from '@/components/account/insecure-notice';
 import { AppTheme } from '@/components/navigation/app-theme';
@@ -22,7 +22,10 @@ enableScreens();
 
 export default function RootLayout(): ReactElement {
   const fontsSettled = useFontsSettled();
-  const ready = useSession((session) => session.status !== 'starting') && fontsSettled;
+  // The router's first render is a transition, whose pauses would make the first screen later.
+  const [mounted, noteMounted] = useReducer(() => true, false);
+  useEffect(noteMounted, [noteMounted]);
+  const ready = useSession((session) => session.status !== 'starting') && fontsSettled && mounted;
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

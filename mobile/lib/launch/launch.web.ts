@@ -3,7 +3,7 @@ const base = process.env.EXPO_BASE_URL ?? '';
 if ([base, `${base}/`].includes(location.pathname)) history.replaceState(null, '', `${base}/inbox`);
 
 // Libraries make errors while they load, and to trace one through the bundle's top level V8 parses all of it again.
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would make it a second download
+// An import() would be a second download.
 queueMicrotask(() => require('./everything'));
 
 export {};

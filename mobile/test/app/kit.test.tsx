@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { DateField, Overlays, Sheet } from '@/components/ui';
+import { DateField, Overlays, Sheet, ShowMore, Text } from '@/components/ui';
 import { translateMessage } from '@/lib/i18n';
 
 const show = (element: ReactElement) =>
@@ -47,4 +47,16 @@ test('a sheet with typed text closes only after a yes', async () => {
 test("a name inside the server's message stays as it was typed", () => {
   const message = 'R&D: v2.0 {{count}} $t(common:save) <b> is taken';
   expect(translateMessage(message)).toBe(message);
+});
+
+test('a long list shows its first few, and more at each press until there are none left', () => {
+  render(
+    <ShowMore items={[1, 2, 3]} first={2}>
+      {(shown) => <Text>{shown.join()}</Text>}
+    </ShowMore>,
+  );
+  expect(screen.getByText('1,2')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Show more' }));
+  expect(screen.getByText('1,2,3')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull();
 });
