@@ -10,7 +10,7 @@ import { idInRecencyRank, idInWatchedRank } from './ranks';
 import { custodyOf, fromSent, isOverdue, listedRows } from './rows';
 import type { Matches } from './search';
 
-const FEW_READABLE = 1_000;
+const FEW_READABLE = 2_500;
 
 export interface Listing extends InboxFilters, Matches {
   /** The key of the last row before this page. */
@@ -43,12 +43,20 @@ const firstOf = (
   select summary, state, rank, waiting, sent_at, key from (${rows}) listed
   where ${passes(context, listing)} and ${condition} limit ${enough(listing)}`;
 
-/** The Documents tab among a few candidates. Whether the user may read one is asked only until the page is full. */
+const readableOf = ({ actor }: Context, entries: Statement): Statement =>
+  sql`(select * from ${entries} entry where ${canRead(actor, 'entry.id')} offset 0)`;
+
+/** The Documents tab among a few candidates. They are sorted from indexes alone, and read until the page is full. */
 function among(context: Context, listing: Listing, ids: Statement): Statement {
-  const rows = listedRows(context.actor, ids, sql`coalesce(i.rank, c.rank)`);
-  const sorted = sql`select * from (${rows}) listed
-    where key > ${listing.after} and ${passes(context, listing)} order by key offset 0`;
-  return firstOf(context, listing, sorted, canRead(context.actor, 'listed.id'));
+  const { actor } = context;
+  const entries = sql`(
+    select * from (
+      select id, coalesce((select rank from inbox where document_id = id and user_id = ${actor.id}), c.rank) as rank
+      from ${ids} candidate cross join lateral (
+        select rank from custodies where document_id = id and org_id = ${actor.orgId} and ${mayMatch(listing)} offset 0) c
+      offset 0) ranked
+    where rank > ${listing.after} order by rank offset 0)`;
+  return firstOf(context, listing, listedRows(actor, readableOf(context, entries), sql`listed.rank`));
 }
 
 /**
@@ -81,8 +89,12 @@ function walkOthers(context: Context, listing: Listing): Statement {
     sql`${idInWatchedRank} as id, rank`,
     sql`custodies where org_id = ${actor.orgId} ${inState}`,
   );
-  const readable = sql`(select * from ${entries} entry where ${canRead(actor, 'entry.id')} offset 0)`;
-  return firstOf(context, listing, listedRows(actor, readable, sql`listed.rank`), sql`not waiting`);
+  return firstOf(
+    context,
+    listing,
+    listedRows(actor, readableOf(context, entries), sql`listed.rank`),
+    sql`not waiting`,
+  );
 }
 
 /** The Documents tab: what is waiting or, under a search or state filter, all that the user may read. */

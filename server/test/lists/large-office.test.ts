@@ -19,9 +19,9 @@ let office: Office;
 const ids: string[] = [];
 
 // More than the server reads one by one, so that it walks its indexes. "Late" is too new to be in its sample.
-const DOCUMENTS = 1_020;
+const DOCUMENTS = 2_520;
 const titleOf = (n: number) =>
-  [n % 2 ? 'Đề nghị' : 'Budget', n % 97 ? 'plan' : '予算', n >= 780 ? 'late' : '', `#${n}`].join(' ');
+  [n % 2 ? 'Đề nghị' : 'Budget', n % 97 ? 'plan' : '予算', n >= 2_040 ? 'late' : '', `#${n}`].join(' ');
 
 beforeAll(async () => {
   server.clock.set('2027-01-06T09:00:00Z');
@@ -36,7 +36,7 @@ beforeAll(async () => {
     });
     ids.push(document.id);
     server.clock.advance(1);
-    if (n % 50 === 0) return;
+    if (n % 11 > 4) return;
     await route(clerk, document, [n % 3 ? toDepartment(finance) : toUser(manager)]);
     const actions = [[], ['read'], ['approve'], ['return'], ['complete', 'archive']][n % 7] ?? [];
     for (const action of actions) await act(manager, document, action);

@@ -18,6 +18,7 @@ update inbox i set marks = c.marks,
     sent_at = (select at from sent where document_id = i.document_id and user_id = i.user_id)
   from users u, custodies c where u.id = i.user_id and c.org_id = u.org_id and c.document_id = i.document_id;
 
+alter table custodies drop constraint custodies_pkey, add primary key (document_id, org_id) include (rank, marks);
 -- A rank ends in its document's id.
 create index on custodies (org_id, rank) include (marks);
 create index on custodies (org_id, state, rank) include (marks);
