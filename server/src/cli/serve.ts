@@ -20,7 +20,9 @@ export async function serve(
   await checkPort(settings);
 
   await withStorage(settings, 'owner', async (storage) => {
-    await migrate(storage.db);
+    await migrate(storage.db, () =>
+      console.error('Upgrading the database. A large one takes a few minutes…'),
+    );
     await prepare?.(storage);
     const app = await buildApp({ ...storage, settings, clock: () => new Date() });
     try {

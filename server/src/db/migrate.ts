@@ -11,8 +11,10 @@ export const migrations: Record<string, Migration> = {
 };
 
 /** Brings the database up to this version. Processes that start together take turns. */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(db: Db, onUpgrade?: () => void): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const done = (await migrator.getMigrations()).filter(({ executedAt }) => executedAt).length;
+  if (done > 0 && done < Object.keys(migrations).length) onUpgrade?.();
   const { error } = await migrator.migrateToLatest();
   if (error instanceof Error && error.message.startsWith('corrupted migrations'))
     throw new OperatorError(
