@@ -72,7 +72,9 @@ export async function createHttpServer({ settings, log }: Services): Promise<Fas
     body.length === 0 ? done(null, undefined) : parseJson(request, String(body), done),
   );
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({ headers }, reply, done) => {
+    // Some clients name their character set here.
+    if (headers['content-encoding'] !== 'gzip') delete headers['content-encoding'];
     reply.header(API_MARK, '1');
     done();
   });

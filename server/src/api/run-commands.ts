@@ -21,12 +21,14 @@ export function documentOf(job: Job): string | undefined {
   return id !== undefined && isId(id) ? id : undefined;
 }
 
-export const keyTurn = ({ caller, key }: Job): string[] => (key === undefined ? [] : [`${caller.id} ${key}`]);
+/** Its name sorts before a document's, since some commands come to their document only later. */
+export const keyTurn = ({ caller, key }: Job): string[] =>
+  key === undefined ? [] : [`call ${caller.id} ${key}`];
 
 function turnsOf(job: Job): string[] {
   const document = documentOf(job);
-  const subject = document === undefined ? job.id : documentTurn(document);
-  return subject === undefined ? keyTurn(job) : [...keyTurn(job), subject];
+  const subject = document === undefined ? job.id && `record ${job.id}` : documentTurn(document);
+  return subject ? [...keyTurn(job), subject] : keyTurn(job);
 }
 
 /** What is read for a job before it runs. */

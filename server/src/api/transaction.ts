@@ -31,9 +31,9 @@ export const nextTick = sql<number>`nextval('ticks')`;
 
 const lockOf = (name: string): number => createHash('sha256').update(name).digest().readIntBE(0, 6);
 
-/** In one order everywhere, so that two transactions never wait for each other. */
+/** In the order of their names, so that two transactions never wait for each other. */
 const takingTurns = (names: string[]): Statement => sql`
-  select count(pg_advisory_xact_lock(lock)) from unnest(${names.map(lockOf).sort((a, b) => a - b)}::bigint[]) lock`;
+  select count(pg_advisory_xact_lock(lock)) from unnest(${names.toSorted().map(lockOf)}::bigint[]) lock`;
 
 interface Beginning<First> {
   lock?: Lock | undefined;

@@ -6,7 +6,7 @@ import type { Services } from './services';
 
 /** How many shared transactions run at once. Whatever comes meanwhile waits, and goes together. */
 const LANES = 3;
-/** A transaction that is slow, or waits for a lock, holds back others for no longer than this. */
+/** A transaction that is slow, or waits for a lock, keeps later ones from starting for no longer than this. */
 const PATIENCE_MS = 50;
 /** Each takes two locks, and PostgreSQL has room for 64 a connection on average. */
 const JOBS_A_TRANSACTION = 50;
@@ -82,14 +82,17 @@ export class Writes {
 
   private async commit(group: Waiting[]): Promise<void> {
     this.busyLanes++;
+    const services = this.services();
     const committed = runCommands(
-      this.services(),
+      services,
       group.flatMap(({ jobs }) => jobs),
-    ).catch(() => null);
-    await new Promise<void>((free) => {
-      const timer = setTimeout(free, PATIENCE_MS);
-      void committed.then(() => free(clearTimeout(timer)));
+    ).catch((err: unknown) => {
+      services.log.warn({ err }, 'shared transaction failed; its writes are run one by one');
+      return null;
     });
+    let timer: NodeJS.Timeout | undefined;
+    await Promise.race([committed, new Promise((tired) => (timer = setTimeout(tired, PATIENCE_MS)))]);
+    clearTimeout(timer);
     this.busyLanes--;
     this.start();
     const outcomes = await committed;

@@ -46,7 +46,8 @@ export const actOnDocument: Command[] = stateActions.map((action) =>
     summary: summaries[action],
     input: actionInput,
     reply: documentSchema,
-    document: ({ id }) => id,
+    // Lists are in the order of the time of each Return, and writes that share a transaction share its time.
+    document: ({ id }) => (action === 'return' ? undefined : id),
     queueable: () => true,
     async run(call) {
       const authorized = await beginAction(call, action);

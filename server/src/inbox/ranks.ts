@@ -15,4 +15,8 @@ export const watchedRank = (dueOn: string | null, movedAt: string, documentId: s
 
 export const idInRecencyRank: Statement = sql`substr(rank, 15)`;
 export const idInWatchedRank: Statement = sql`substr(rank, 26)`;
-export const dueIn = (rank: string): Statement => sql`substr(${sql.raw(rank)}, 2, 10)`;
+export const dueInRank: Statement = sql`substr(rank, 2, 10)`;
+
+/** A custody's `rank`, as it is for a user who may have a deadline of their own. */
+export const ownRank = (unread: Statement, due: Statement): Statement =>
+  sql`case when ${unread} then '0' else '1' end || coalesce(${due}, ${dueInRank}) || substr(rank, 12)`;

@@ -2,11 +2,12 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/connect';
 import { forRows, rowsOf, type Statement, type Writer } from '../db/statements';
+import { ownRank } from './ranks';
 
 /** The rows that should exist, from pairs of an `access` row `a` and a `members` row `m`. */
 const wanted = (pairs: Statement): Statement => sql`
   select document_id, user_id,
-    case when revision > seen then '0' else '1' end || coalesce(due, substr(c.rank, 2, 10)) || substr(c.rank, 12) as rank,
+    ${ownRank(sql`revision > seen`, sql`due`)} as rank,
     c.marks, (select at from sent s where s.document_id = entry.document_id and s.user_id = entry.user_id) as sent_at
   from (
     select a.document_id, a.org_id, m.user_id, bool_or(a.waiting) as waiting, max(a.revision) as revision,

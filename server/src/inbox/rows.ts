@@ -4,7 +4,7 @@ import type { Member } from '../accounts/account';
 import { JsonText, type Context } from '../api/endpoint';
 import { cursorAfter } from '../api/paging';
 import type { Statement } from '../db/statements';
-import { dueIn } from './ranks';
+import { dueInRank } from './ranks';
 
 /** The organization's custody of a document, for a lateral join. `offset 0` keeps it one look-up by key. */
 export const custodyOf = ({ orgId }: Member, documentId: string): Statement =>
@@ -12,7 +12,7 @@ export const custodyOf = ({ orgId }: Member, documentId: string): Statement =>
 
 /** The domain's `isDocumentOverdue`, on a row with a `state` and a Documents `rank`. */
 export const isOverdue = (today: string): Statement =>
-  sql`(${dueIn('rank')} < ${today} and state = any(${pendingStates}))`;
+  sql`(${dueInRank} < ${today} and state = any(${pendingStates}))`;
 
 /** A column of the user's `sent` row for the document `listed.id`. It is looked up only for a row that needs it. */
 export const fromSent = (actor: Member, column: 'at' | 'rank'): Statement =>
@@ -37,7 +37,7 @@ export async function documentPage(
   const result = await sql<{ items: string | null; last: string | null; count: number }>`
     select count(*), max(key) filter (where place = ${limit}) as last,
       string_agg(concat('{"waiting":', waiting::text, ',"unread":', (rank < '1')::text,
-        ',"dueOn":', coalesce('"' || nullif(${dueIn('rank')}, ${NO_DEADLINE}) || '"', 'null'),
+        ',"dueOn":', coalesce('"' || nullif(${dueInRank}, ${NO_DEADLINE}) || '"', 'null'),
         ',"overdue":', ${isOverdue(today)}::text, ',"sentAt":', coalesce('"' || sent_at || '"', 'null'),
         ',', right(summary, -1)), ',') filter (where place <= ${limit}) as items
     from (select *, row_number() over () as place from (${rows}) listed) numbered`.execute(db);

@@ -39,7 +39,11 @@ test('recall races with opening 100 times: one wins, and both Timelines agree', 
     const [recalled, opened] = await race(
       round,
       () => statusOf(a.clerk, document, 'recall', { stepId }),
-      () => statusOf(b.clerk, document, 'read'),
+      async () => {
+        // An opening is the quicker call, so it is held back by different amounts.
+        for (let calls = round % 3; calls > 0; calls--) await b.clerk.get('/me');
+        return statusOf(b.clerk, document, 'read');
+      },
     );
     winners.add(recalled!);
     const [sent] = await stepsOf(a.clerk, document);

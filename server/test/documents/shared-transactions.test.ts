@@ -119,3 +119,20 @@ test("a holder's first comment resends the document to its sender alone, who can
   await act(manager, letter, 'approve');
   expect((await manager.post('/sync', { cursor: pulled.cursor })).documents).toHaveLength(1);
 });
+
+test('what one queue returns is listed in the order of the queue, newest first', async () => {
+  const { clerk, manager } = await createOffice(server.url);
+  const letters = await times(8, async () => route(clerk, await draft(clerk), [toUser(manager)]));
+  const actions = letters.flatMap(({ id }) =>
+    ['read', 'return'].map((name) => ({
+      key: `${name} ${id}`,
+      method: 'POST',
+      path: `/documents/${id}/${name}`,
+    })),
+  );
+  await manager.post('/sync', { actions });
+  const newestFirst = letters.toReversed();
+  expect(await manager.all('/inbox?tab=sent')).toMatchObject(newestFirst.map(({ id }) => ({ id })));
+  expect(await clerk.all('/inbox')).toMatchObject(newestFirst.map(({ id }) => ({ id })));
+  expect(await clerk.all('/notifications')).toMatchObject(newestFirst.map(({ id }) => ({ refId: id })));
+});

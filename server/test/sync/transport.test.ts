@@ -37,6 +37,7 @@ test('a sync request may be gzipped; its limit is on the unpacked bytes, and dam
   expect((await sendPacked(admin, packed)).body.documents[0].comments).toMatchObject(
     actions.map(() => ({ text: body.text.trim() })),
   );
+  expect((await admin.send('POST', '/sync', {}, { 'content-encoding': 'utf-8' })).status).toBe(200);
   const padded = gzipSync(`{}${' '.repeat(limits.syncBytes)}`);
   expect(await sendPacked(admin, padded)).toMatchObject({ status: 413, body: { code: 'too_large' } });
 });

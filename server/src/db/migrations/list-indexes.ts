@@ -18,7 +18,9 @@ update inbox i set marks = c.marks,
     sent_at = (select at from sent where document_id = i.document_id and user_id = i.user_id)
   from users u, custodies c where u.id = i.user_id and c.org_id = u.org_id and c.document_id = i.document_id;
 
-alter table custodies drop constraint custodies_pkey, add primary key (document_id, org_id) include (rank, marks);
+-- The check also stops a server of the version before, whose writes would leave marks and sums behind.
+alter table custodies drop constraint custodies_pkey, add primary key (document_id, org_id) include (rank, marks),
+  add check ((state is null) = (marks is null));
 -- A rank ends in its document's id.
 create index on custodies (org_id, rank) include (marks);
 create index on custodies (org_id, state, rank) include (marks);
