@@ -6,7 +6,7 @@ import type { Context } from '../api/endpoint';
 import { idsTable, type Statement } from '../db/statements';
 import { canRead, reaches } from '../documents/load';
 import { mayMatch } from './marks';
-import { idInRecencyRank, idInWatchedRank } from './ranks';
+import { idInRecencyRank, idInWatchedRank, isUnread } from './ranks';
 import { custodyOf, fromSent, isOverdue, listedRows } from './rows';
 import type { Matches } from './search';
 
@@ -33,15 +33,12 @@ function passes({ today }: Context, { condition, state, priority, overdue }: Lis
   return sql.join(conditions.filter(Boolean), sql` and `);
 }
 
-/** The first of some `listedRows`, in the order in which they come, that pass the filters and the condition. */
-const firstOf = (
-  context: Context,
-  listing: Listing,
-  rows: Statement,
-  condition = sql`true`,
-): Statement => sql`
-  select summary, state, rank, waiting, sent_at, key from (${rows}) listed
-  where ${passes(context, listing)} and ${condition} limit ${enough(listing)}`;
+/** Those of some `listedRows` that pass the filters, in the order in which they come. */
+const passing = (context: Context, listing: Listing, rows: Statement): Statement =>
+  sql`select summary, state, rank, waiting, sent_at, key from (${rows}) listed where ${passes(context, listing)}`;
+
+const firstOf = (context: Context, listing: Listing, rows: Statement): Statement =>
+  sql`${passing(context, listing, rows)} limit ${enough(listing)}`;
 
 const readableOf = ({ actor }: Context, entries: Statement): Statement =>
   sql`(select * from ${entries} entry where ${canRead(actor, 'entry.id')} offset 0)`;
@@ -81,7 +78,8 @@ function walkWaiting(context: Context, listing: Listing): Statement {
   );
 }
 
-function walkOthers(context: Context, listing: Listing): Statement {
+/** What is unread sorts before all that is not waiting, so the second walk has only the rest of the page to fill. */
+function walkEverything(context: Context, listing: Listing): Statement {
   const { actor } = context;
   const inState = listing.state ? sql`and state = ${listing.state}` : sql``;
   const entries = walk(
@@ -89,12 +87,11 @@ function walkOthers(context: Context, listing: Listing): Statement {
     sql`${idInWatchedRank} as id, rank`,
     sql`custodies where org_id = ${actor.orgId} ${inState}`,
   );
-  return firstOf(
-    context,
-    listing,
-    listedRows(actor, readableOf(context, entries), sql`listed.rank`),
-    sql`not waiting`,
-  );
+  const others = passing(context, listing, listedRows(actor, readableOf(context, entries), sql`listed.rank`));
+  return sql`with held as (${walkWaiting(context, listing)})
+    select * from held union all
+    (${others} and not waiting limit (select ${enough(listing)} - count(*) from held where ${isUnread}))
+    order by key limit ${enough(listing)}`;
 }
 
 /** The Documents tab: what is waiting or, under a search or state filter, all that the user may read. */
@@ -106,8 +103,7 @@ export async function waitingRows(context: Context, listing: Listing): Promise<S
   const readable = sql`select document_id as id from access where ${reaches(actor)}`;
   const { rows: many } = await sql`${readable} offset ${sql.lit(FEW_READABLE)} limit 1`.execute(db);
   if (many.length === 0) return among(context, listing, sql`(select distinct id from (${readable}) r)`);
-  return sql`(${walkWaiting(context, listing)}) union all (${walkOthers(context, listing)})
-    order by key limit ${enough(listing)}`;
+  return walkEverything(context, listing);
 }
 
 export function sentRows(context: Context, listing: Listing): Statement {

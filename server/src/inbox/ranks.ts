@@ -16,6 +16,7 @@ export const watchedRank = (dueOn: string | null, movedAt: string, documentId: s
 export const idInRecencyRank: Statement = sql`substr(rank, 15)`;
 export const idInWatchedRank: Statement = sql`substr(rank, 26)`;
 export const dueInRank: Statement = sql`substr(rank, 2, 10)`;
+export const isUnread: Statement = sql`(rank < '1')`;
 
 /** A custody's `rank`, as it is for a user who may have a deadline of their own. */
 export const ownRank = (unread: Statement, due: Statement): Statement =>

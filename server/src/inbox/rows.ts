@@ -4,7 +4,7 @@ import type { Member } from '../accounts/account';
 import { JsonText, type Context } from '../api/endpoint';
 import { cursorAfter } from '../api/paging';
 import type { Statement } from '../db/statements';
-import { dueInRank } from './ranks';
+import { dueInRank, isUnread } from './ranks';
 
 /** The organization's custody of a document, for a lateral join. `offset 0` keeps it one look-up by key. */
 export const custodyOf = ({ orgId }: Member, documentId: string): Statement =>
@@ -36,7 +36,7 @@ export async function documentPage(
 ): Promise<JsonText<Page<DocumentRow>>> {
   const result = await sql<{ items: string | null; last: string | null; count: number }>`
     select count(*), max(key) filter (where place = ${limit}) as last,
-      string_agg(concat('{"waiting":', waiting::text, ',"unread":', (rank < '1')::text,
+      string_agg(concat('{"waiting":', waiting::text, ',"unread":', ${isUnread}::text,
         ',"dueOn":', coalesce('"' || nullif(${dueInRank}, ${NO_DEADLINE}) || '"', 'null'),
         ',"overdue":', ${isOverdue(today)}::text, ',"sentAt":', coalesce('"' || sent_at || '"', 'null'),
         ',', right(summary, -1)), ',') filter (where place <= ${limit}) as items

@@ -6,7 +6,7 @@ import { containing, type Statement } from '../db/statements';
 import { idInWatchedRank } from './ranks';
 
 // With more matches than this, walking a list in its order fills a page sooner than sorting them all.
-const FEW = 400;
+const FEW = 150;
 // The same goes for a text that this many documents of a sample hold, and the index need not then be asked.
 const COMMON = { matches: 5, among: 500 };
 
