@@ -34,7 +34,7 @@ export default function RootLayout(): ReactElement {
     <GestureRoot>
       <AppTheme>
         <QueryClientProvider client={queryClient}>
-          {isSecurePage ? <SyncHost /> : <InsecureNotice />}
+          {isSecurePage ? <SyncHost showsScreen={ready} /> : <InsecureNotice />}
           {ready && isSecurePage && <Stack screenOptions={{ headerShown: false }} />}
           <Overlays />
         </QueryClientProvider>

@@ -32,18 +32,20 @@ async function fetchBundle<Confirmed>({ type, id }: Subject, signal: AbortSignal
 export function useBundle<Confirmed extends Bundle>(type: Subject['type'], id: string): Detail<Confirmed> {
   const stored = useCache(({ entries }) => entries.get(id)?.bundle);
   const cached = stored && type in stored ? (stored as Confirmed) : undefined;
+  const opening = useCache((cache) => cache.opening);
   const signedIn = useSession(({ status }) => status === 'signedIn');
   const online = useSync((status) => status.online);
   const { data, isError, refetch } = useQuery(
     {
       queryKey: stored ? ['stored'] : bundleKey(id),
       queryFn: ({ signal }) => fetchBundle<Confirmed>({ type, id }, signal),
-      enabled: signedIn && Boolean(id) && !stored,
+      enabled: signedIn && Boolean(id) && !stored && !opening,
     },
     remote,
   );
   const bundle = cached ?? data ?? undefined;
-  const missing = data === null || stored ? 'gone' : isError || !online ? 'notOnDevice' : 'loading';
+  const missing =
+    data === null || stored ? 'gone' : !opening && (isError || !online) ? 'notOnDevice' : 'loading';
   return {
     status: bundle ? 'ready' : missing,
     bundle,

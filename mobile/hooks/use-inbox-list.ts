@@ -1,4 +1,5 @@
 import {
+  byDocumentOrder,
   coversEverything,
   listDocuments,
   listTasks,
@@ -38,7 +39,14 @@ export function useInboxList(tab: InboxTab, filters: InboxFilters): InboxList<In
   const today = useToday();
   const reads = useQueue(queuedReads);
   const entries = useCache((cache) => cache.entries);
-  const documents = useMemo(() => withReads(orderedDocuments(entries), reads), [entries, reads]);
+  const opening = useCache((cache) => cache.opening);
+  const documents = useMemo(() => {
+    const stored = orderedDocuments(entries);
+    const marked = withReads(stored, reads);
+    // A read mark can move a row past the front's last one, where its neighbours are not known yet.
+    const last = opening && stored.at(-1);
+    return last ? marked.filter((row) => byDocumentOrder(row, last) <= 0) : marked;
+  }, [entries, reads, opening]);
   const tasks = useMemo(() => tasksIn(entries), [entries]);
   const sentIsCut = useMemo(
     () => documents.filter((row) => row.sentAt).length >= workingSet.sent,

@@ -30,7 +30,7 @@ export function useServerPart<Row extends { id: string }>(
 ): ServerPart<Row> {
   const entries = useCache((cache) => cache.entries);
   const partial = useCache((cache) => cache.partial);
-  const filling = useCache((cache) => cache.fresh !== null || cache.lastSyncAt === null);
+  const filling = useCache((cache) => cache.opening || cache.fresh !== null || cache.lastSyncAt === null);
   const reachable = useSync(({ online, failing }) => online && !(failing && filling));
   const [endReachedOn, setEndReachedOn] = useState<InboxTab>();
   const incomplete = partial || lacking !== 'nothing';

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useAfterFrame } from '@/hooks/use-after-frame';
 import { useInFront } from '@/hooks/use-in-front';
 import { i18n } from '@/lib/i18n';
 import { isWaiting, type QueuedAction } from '@/lib/sync/actions';
@@ -19,17 +20,20 @@ function tellOfRefusals(actions: QueuedAction[], before: QueuedAction[]): void {
 }
 
 /** Ties the data layer to the app's comings and goings. */
-export function SyncHost(): null {
+export function SyncHost({ showsScreen }: { showsScreen: boolean }): null {
   const inFront = useInFront();
+  // A sync begins by reading the rest of a large cache, which must not hold up the first screen.
+  const drawn = useAfterFrame(String(showsScreen)) && showsScreen;
+  const awake = inFront ? drawn : RUNS_WHILE_HIDDEN;
   useEffect(() => {
-    const wake = (): void => device.setAwake(inFront || RUNS_WHILE_HIDDEN);
+    const wake = (): void => device.setAwake(awake);
     wake();
     const stopListening = onNetworkChange(wake);
     return () => {
       stopListening();
       device.setAwake(false);
     };
-  }, [inFront]);
+  }, [awake, inFront]);
 
   useEffect(() => {
     void device.start().then(keepWorkingUnattended);

@@ -85,7 +85,11 @@ export function LongList<Row extends { id: string }>({
   const backToTop = useEffectEvent(() => isScrolled && list.scrollToOffset(0));
   useLayoutEffect(() => void backToTop(), [listKey]);
 
-  const atEnd = (items.at(-1)?.index ?? -1) === rows.length - 1;
+  // New rows are laid out at once, or the next frame would have that to do on top of its painting.
+  const [first, last] = [items[0]?.index, items.at(-1)?.index];
+  useLayoutEffect(() => void (isScrolled && scroller.current?.getClientRects()), [isScrolled, first, last]);
+
+  const atEnd = (last ?? -1) === rows.length - 1;
   const reachEnd = useEffectEvent(onEndReached);
   useEffect(() => {
     if (atEnd) reachEnd();

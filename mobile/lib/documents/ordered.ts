@@ -1,5 +1,5 @@
 import { byDocumentOrder, listDocuments, type DocumentView } from '@docflow/domain';
-import { documentsIn, type Entries } from '@/lib/sync/cache';
+import { documentsIn, type Entries } from '../sync/cache';
 
 const known = new WeakMap<Entries, readonly DocumentView[]>();
 

@@ -1,7 +1,8 @@
-import { emptyCache, subjectOf, type Cache } from '../sync/cache';
+import { emptyCache, subjectOf, type Cache, type Entries, type Entry } from '../sync/cache';
 import type { Ports } from '../sync/ports';
 import { sizeOf } from '../sync/relevance';
 import { ignore } from '../sync/timing';
+import { frontOf } from './front';
 import { parseStored, prefixOf } from './layout';
 import { decodeShard, encodeShard, isInOnePiece } from './shard-text';
 import { emptyShards, packShards, sameEntries, type Shards } from './shards';
@@ -21,10 +22,16 @@ interface Manifest {
   state: Omit<Cache, 'entries'>;
 }
 
+/** The values that hold entries: the shards, then the front. */
+const PARTS = [...emptyShards().keys(), 'front'];
+
+const byId = (entries: Entry[]): Entries =>
+  new Map(entries.map((entry) => [subjectOf(entry.bundle).id, entry]));
+
 /** Mirrors one user's cache in storage. A copy that is not whole has no cursor, so it is fetched again. */
 export class StoredCache {
   private readonly prefix: string;
-  /** What storage holds under `stamp`; a hole is a shard whose content is not known. */
+  /** What storage holds under `stamp`; a hole is a part whose content is not known. */
   private written: (Shards[number] | undefined)[] = [];
   private stamp: string | undefined;
   private shortage: { room: number; at: number } | undefined;
@@ -36,22 +43,29 @@ export class StoredCache {
     this.prefix = prefixOf(owner, 'cache');
   }
 
+  /** Undefined unless the cache is a large one. */
+  async loadFront(): Promise<Cache | undefined> {
+    const { manifest, texts } = await this.read(['front']);
+    const front = decodeShard(texts[0]);
+    if (!manifest || !front?.length) return undefined;
+    return { ...manifest.state, cursor: null, entries: byId(front), opening: true };
+  }
+
   async load(): Promise<Cache> {
-    const names = ['manifest', ...emptyShards().keys()];
-    const [head, ...texts] = await this.ports.storage.read(names.map((name) => this.prefix + name));
-    const manifest = parseStored<Manifest>(head);
-    if (manifest?.format !== FORMAT || !manifest.state?.notifications || !manifest.shards) return emptyCache;
+    const { manifest, texts } = await this.read(PARTS);
+    if (!manifest) return emptyCache;
     this.stamp = manifest.stamp;
+    const front = texts.pop();
     const shards = texts.map((text, at) =>
       text === null && !manifest.shards.includes(at) ? [] : decodeShard(text),
     );
     // The next save writes a shard from the first release again, in the form that opens faster.
     this.written = shards.map((shard, at) => (shard?.length && isInOnePiece(texts[at]) ? undefined : shard));
-    const entries = shards.flatMap((shard) => shard ?? []);
+    if (front === null) this.written.push([]);
     return {
       ...manifest.state,
       ...(shards.includes(undefined) && { cursor: null, partial: true }),
-      entries: new Map(entries.map((entry) => [subjectOf(entry.bundle).id, entry])),
+      entries: byId(shards.flatMap((shard) => shard ?? [])),
     };
   }
 
@@ -83,11 +97,20 @@ export class StoredCache {
     const { storage } = this.ports;
     await storage.remove([`${this.prefix}manifest`]);
     await storage.remove((await storage.keys()).filter((key) => key.startsWith(this.prefix)));
-    this.written = emptyShards();
+    this.written = PARTS.map(() => []);
     this.stamp = undefined;
   }
 
-  private async write({ entries: _entries, ...state }: Cache, shards: Shards, whole: boolean): Promise<void> {
+  private async read(parts: typeof PARTS): Promise<{ manifest?: Manifest; texts: (string | null)[] }> {
+    const [head, ...texts] = await this.ports.storage.read(
+      ['manifest', ...parts].map((name) => this.prefix + name),
+    );
+    const manifest = parseStored<Manifest>(head);
+    const sound = manifest?.format === FORMAT && manifest.state?.notifications && manifest.shards;
+    return sound ? { manifest, texts } : { texts };
+  }
+
+  private async write({ entries, ...state }: Cache, shards: Shards, whole: boolean): Promise<void> {
     const { storage } = this.ports;
     const stored = parseStored<Manifest>((await storage.read([`${this.prefix}manifest`]).catch(ignore))?.[0]);
     const incomplete = { ...state, cursor: null, partial: true };
@@ -99,14 +122,15 @@ export class StoredCache {
       if (stored.state?.cursor && !(continues && whole))
         await this.writeManifest({ ...stored.state, cursor: null, partial: true }, []);
     }
-    const growth = (at: number): number => sizeOf(shards[at] ?? []) - sizeOf(this.written[at] ?? []);
-    const changed = [...shards.entries()].filter(([at, shard]) => {
+    const parts = [...shards, whole ? frontOf(entries) : []];
+    const growth = (at: number): number => sizeOf(parts[at] ?? []) - sizeOf(this.written[at] ?? []);
+    const changed = [...parts.entries()].filter(([at, shard]) => {
       const before = this.written[at];
       return !before || !sameEntries(before, shard);
     });
     // Those that shrink go first, to free room for the others.
     for (const [at, shard] of changed.sort(([a], [b]) => growth(a) - growth(b))) {
-      await storage.write(this.prefix + at, encodeShard(shard));
+      await storage.write(this.prefix + PARTS[at], encodeShard(shard));
       this.written[at] = shard;
     }
     const filled = [...shards.keys()].filter((at) => shards[at]?.length);

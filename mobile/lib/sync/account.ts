@@ -38,6 +38,7 @@ export class Account {
   readonly signal = this.life.signal;
   private readonly storedCache: StoredCache;
   private readonly kept: KeptValues;
+  private rest: Promise<void> | undefined;
 
   constructor(
     session: StoredSession,
@@ -56,14 +57,21 @@ export class Account {
   }
 
   /** No failed read stops the start: the cache is fetched again, and the queue is read before each sync. */
-  async load(): Promise<Cache> {
+  async load(frontFirst: boolean): Promise<Cache> {
+    const front = frontFirst ? this.storedCache.loadFront().catch(ignore) : Promise.resolve();
     const [cache, kept] = await Promise.all([
-      this.storedCache.load().catch(() => emptyCache),
+      front.then((found) => found ?? this.wholeCache()),
       this.kept.load().catch(() => ({})),
       this.queue.reload().catch(ignore),
     ]);
     this.stores.kept.setState(kept, true);
     return cache;
+  }
+
+  /** Resolves once the whole cache is shown, where only its front was. */
+  async loadRest(): Promise<void> {
+    if (this.signal.aborted || !this.stores.cache.getState().opening) return;
+    await (this.rest ??= this.wholeCache().then((cache) => this.show(cache)));
   }
 
   close(): void {
@@ -74,7 +82,7 @@ export class Account {
   show(cache: Cache = this.stores.cache.getState()): void {
     if (this.signal.aborted) return;
     const { session, status, queue } = this.stores;
-    const before = this.stores.cache.getState().entries;
+    const { entries: before, opening } = this.stores.cache.getState();
     this.stores.cache.setState(cache, true);
     const { actions } = this.queue;
     if (actions.length + queue.getState().actions.length > 0) queue.setState({ actions });
@@ -83,7 +91,9 @@ export class Account {
       me: keptIfSame(me, cache.me ?? this.credentials.session.user),
       organization: keptIfSame(organization, cache.organization),
     }));
-    const dropped = before === cache.entries ? [] : [...before.keys()].filter((id) => !cache.entries.has(id));
+    // What storage has lost is fetched again, and has not left the device.
+    if (opening || before === cache.entries) return;
+    const dropped = [...before.keys()].filter((id) => !cache.entries.has(id));
     if (dropped.length > 0) void this.around.events.emit('dropped', dropped).catch(ignore);
   }
 
@@ -131,7 +141,12 @@ export class Account {
     void this.engine.syncQuietly();
   }
 
-  private writingCache<Result>(work: (cache: Cache) => Promise<Result>): Promise<Result | undefined> {
+  private wholeCache(): Promise<Cache> {
+    return this.storedCache.load().catch(() => emptyCache);
+  }
+
+  private async writingCache<Result>(work: (cache: Cache) => Promise<Result>): Promise<Result | undefined> {
+    await this.loadRest();
     return this.around.ports.tabs.exclusive('cache', async () =>
       this.signal.aborted ? undefined : work(this.stores.cache.getState()),
     );

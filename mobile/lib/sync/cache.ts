@@ -35,6 +35,8 @@ export interface Cache {
   organization: Organization | null;
   notifications: NotificationPage;
   entries: Entries;
+  /** Only the top of the Inbox has been read from storage so far. Such a cache is never synced or stored. */
+  opening?: true;
 }
 
 export const emptyCache: Cache = {

@@ -139,7 +139,7 @@ export class Device {
       return void (this.account.credentials.session = session);
     if (this.account) this.close(null);
     const account = new Account(session, this.around);
-    const [cache] = await Promise.all([account.load(), this.wipeAllBut(session)]);
+    const [cache] = await Promise.all([account.load(!justSignedIn), this.wipeAllBut(session)]);
     this.account = account;
     account.show(justSignedIn ? { ...cache, me: session.user } : cache);
     this.stores.session.setState({ status: 'signedIn', serverUrl: session.serverUrl, endedBy: null });

@@ -75,6 +75,7 @@ export class Engine {
     const { account } = this;
     this.nextTry?.abort();
     try {
+      await account.loadRest();
       const round = await this.around.ports.tabs.exclusive('send', () => this.exchange());
       this.report({ online: true, failing: Boolean(round.stall) });
       return round;

@@ -1,19 +1,22 @@
 // What a device keeps first when it cannot keep everything.
-import { byDocumentOrder, compareText, unfinishedTaskStates, type Attachment } from '@docflow/domain';
-import { documentsIn, tasksIn, type Cache, type Entries, type Entry } from './cache';
+import { compareText, unfinishedTaskStates, type Attachment } from '@docflow/domain';
+import { orderedDocuments } from '../documents/ordered';
+import { tasksIn, type Cache, type Entries, type Entry } from './cache';
 
 /** Unfinished tasks and their documents, then the Inbox in its order, then the rest, latest first. */
 function idsByRelevance(entries: Entries): string[] {
-  const documents = documentsIn(entries);
+  const documents = orderedDocuments(entries);
   const tasks = tasksIn(entries).sort((a, b) => compareText(a.dueDate, b.dueDate));
   const unfinished = tasks.filter(({ state }) => unfinishedTaskStates.includes(state));
-  const waiting = documents.filter((document) => document.waiting).sort(byDocumentOrder);
-  const latest = documents.sort((a, b) => compareText(b.updatedAt, a.updatedAt));
+  const waiting = documents.filter((document) => document.waiting);
+  const others = documents
+    .filter((document) => !document.waiting)
+    .sort((a, b) => compareText(b.updatedAt, a.updatedAt));
   const ids = [
     ...unfinished.flatMap(({ id, documentId }) =>
       documentId && entries.has(documentId) ? [id, documentId] : id,
     ),
-    ...[...waiting, ...latest, ...tasks].map(({ id }) => id),
+    ...[...waiting, ...others, ...tasks].map(({ id }) => id),
   ];
   return [...new Set(ids)];
 }

@@ -171,12 +171,13 @@ test('2,000 whole documents fit, and a change to one rewrites one shard', async 
   app.account.show(cache);
   await app.account.engine.finish();
   const later = await tablet.restart();
+  await later.account.engine.finish();
   expect(later.cache).toMatchObject({ partial: false, cursor: 'any' });
   expect(later.cache.entries.size).toBe(2_000);
 
   let writes = 0;
   tablet.killsAt = () => void writes++;
-  const dropDocuments = [...cache.entries.keys()].slice(0, 1);
+  const dropDocuments = [...cache.entries.keys()].slice(-1);
   later.account.show(applyChanges(later.cache, { cursor: 'next', more: false, dropDocuments }, () => ''));
   await later.account.engine.finish();
   expect(writes).toBe(2);
