@@ -31,6 +31,7 @@ export * from './people/notifications';
 export * from './people/organizations';
 export * from './people/rights';
 export * from './sync/columns';
+export * from './sync/echoes';
 export * from './sync/protocol';
 export * from './tasks/shapes';
 export * from './timeline/entries';

@@ -3,7 +3,7 @@ import { limits } from '../basics/limits';
 import { errorSchema } from '../basics/refusal';
 import { documentSchema, stepSchema } from '../documents/shapes';
 import { userProfileSchema } from '../people/accounts';
-import { commentSchema } from '../people/comments';
+import { commentSchema, type Comment } from '../people/comments';
 import { notificationPageSchema } from '../people/notifications';
 import { organizationSchema } from '../people/organizations';
 import { taskSchema } from '../tasks/shapes';
@@ -38,7 +38,7 @@ export const syncInput = z.object({
   tight: z
     .boolean()
     .nullish()
-    .describe('Asks for a `documentTable` in its smallest form, and for fewer documents too'),
+    .describe('Asks for the smallest answer: a packed `documentTable`, for fewer documents too, and echoes'),
   actions: z
     .array(syncActionSchema)
     .max(limits.syncActions, `A sync request has at most ${limits.syncActions} actions`)
@@ -85,20 +85,27 @@ const changesSchema = z.object({
     .describe(
       'In place of `documents` when there are more than 50, or with `tight` more than 10, as one list per field',
     ),
-  comments: z
-    .array(commentSchema)
-    .optional()
-    .describe('New comments, oldest first: add each by id to its document, if that is stored'),
   tasks: z.array(taskBundleSchema).optional(),
   notifications: notificationPageSchema.optional().describe('The first page of GET /notifications'),
   dropDocuments: z.array(z.string()).optional(),
   dropTasks: z.array(z.string()).optional(),
 });
-export type Changes = z.infer<typeof changesSchema>;
+export type Changes = z.infer<typeof changesSchema> & { comments?: Comment[] };
 
 /** The documents that a pull brings, in either form. */
 export const pulledDocuments = ({ documents = [], documentTable }: Changes): DocumentBundle[] =>
   documentTable ? fromDocumentTable(documentTable) : documents;
 
-export const syncResponseSchema = changesSchema.extend({ results: z.array(syncResultSchema) });
+const echoSchema = commentSchema.partial().extend({
+  echoOf: z.int().describe("The place in `actions` of the one whose body has this comment's other fields"),
+});
+export type Echo = z.infer<typeof echoSchema>;
+
+export const syncResponseSchema = changesSchema.extend({
+  results: z.array(syncResultSchema),
+  comments: z
+    .array(z.union([commentSchema, echoSchema]))
+    .optional()
+    .describe('New comments, oldest first: add each by id to its document, if that is stored'),
+});
 export type SyncResponse = z.infer<typeof syncResponseSchema>;

@@ -1,4 +1,4 @@
-import type { SyncResponse } from '@docflow/domain';
+import { fromEchoes, type Changes, type SyncResponse, type SyncResult } from '@docflow/domain';
 import { answeredError, ApiError, cancelled, isOffline } from '../api/errors';
 import type { Account, Surroundings } from './account';
 import { isWaiting } from './actions';
@@ -123,7 +123,7 @@ export class Engine {
     return { again: changes.more || (!stall && queue.actions.some(isWaiting)), stall };
   }
 
-  private async request(): Promise<SyncResponse> {
+  private async request(): Promise<Changes & { results: SyncResult[] }> {
     const { account } = this;
     const { actions, characters } = nextBatch(account.queue.actions, this.batchCharacters);
     const afresh = this.startAfresh;
@@ -139,7 +139,8 @@ export class Engine {
       );
       if (afresh) this.startAfresh = false;
       if (!data.more) this.timeouts = 0;
-      return data;
+      const { comments, ...rest } = data;
+      return { ...rest, ...(comments && { comments: fromEchoes(comments, actions) }) };
     } catch (error) {
       if (account.clock.now().getTime() - began > timeout * 0.9) this.timeouts++;
       // A proxy may take less than the server does.

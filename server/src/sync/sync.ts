@@ -1,4 +1,4 @@
-import { limits, syncInput, syncResponseSchema } from '@docflow/domain';
+import { limits, syncInput, syncResponseSchema, toEchoes } from '@docflow/domain';
 import { syncBrotli } from '../api/compression';
 import { query, type Endpoint, type Query } from '../api/endpoint';
 import { pull } from './pull';
@@ -21,9 +21,15 @@ export function syncWith(endpoints: Endpoint[]): Query {
     input: syncInput,
     reply: syncResponseSchema,
     async run(call) {
-      const { cursor, actions, tight } = call.input();
-      const results = await replay(call, actions ?? []);
-      return { results, ...(await pull(call, cursor, tight ?? false)) };
+      const input = call.input();
+      const [actions, tight] = [input.actions ?? [], input.tight ?? false];
+      const results = await replay(call, actions);
+      const { comments, ...changes } = await pull(call, input.cursor, tight);
+      return {
+        results,
+        ...changes,
+        ...(comments && { comments: tight ? toEchoes(comments, actions) : comments }),
+      };
     },
   });
 }

@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { limits, pulledDocuments } from '@docflow/domain';
+import { fromEchoes, limits, pulledDocuments } from '@docflow/domain';
 import { expect, test } from 'vitest';
 import { createOrganization, draft, type Person } from '../support/office';
 import { useServer } from '../support/use-server';
@@ -58,3 +58,28 @@ test('a tight pull has the same documents in fewer bytes, and comes only to a de
   expect([formsIn(plain), formsIn(tight)]).toEqual([new Set(), new Set(['gaps', 'choices'])]);
   expect(JSON.stringify(tight).length).toBeLessThan(JSON.stringify(plain).length);
 });
+
+test.each([true, false])(
+  'with tight %s, a device can rebuild its own comments as they are stored',
+  async (tight) => {
+    const { admin } = await createOrganization(server.url);
+    const { id } = await draft(admin);
+    const { cursor } = await admin.post('/sync', {});
+    const parent = { parentType: 'document', parentId: id };
+    await admin.post('/comments', { ...parent, text: 'From the desk' });
+    const bodies = [
+      { ...parent, text: 'Noted', actedAt: '2027-01-05T08:00:00.000Z' },
+      { ...parent, text: 'Noted', actedAt: '2027-01-05T09:00:00.000Z' },
+      { ...parent, text: '  De\u0302\u0300 nghi\u0323 ' },
+      { ...parent, text: 'Signed', authorName: 'Somebody else' },
+      'Not a comment',
+      { ...parent, text: 'Seen' },
+    ];
+    const actions = bodies.map((body, at) => ({ key: `key ${at}`, method: 'POST', path: '/comments', body }));
+    const { comments } = await admin.post('/sync', { cursor, actions, tight });
+
+    expect(comments.flatMap(({ echoOf }: any) => echoOf ?? [])).toEqual(tight ? [1, 5] : []);
+    expect(fromEchoes(comments, actions)).toEqual((await admin.get(`/documents/${id}/bundle`)).comments);
+    expect(comments).toHaveLength(6);
+  },
+);
