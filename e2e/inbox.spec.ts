@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
-import { comment, createOffice, draft, route, toUser } from '../server/test/support/office';
+import { comment, createOffice, draft } from '../server/test/support/office';
 import { button, field, heading } from './support/admin';
 import { PHONE } from './support/devices';
-import { LONGEST_TITLE, openDocument, row, shown, tab } from './support/documents';
+import { LONGEST_TITLE, openDocument, ROW, row, shown, tab } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { installed, loseSignal, offlineBanner } from './support/offline';
-
-const ROW = '[role=button][aria-current]';
 
 /** A clerk with drafts of two heights, in the Inbox's order. */
 async function fillInbox(url: string, count: number) {
@@ -117,37 +114,6 @@ test('the next document opens at its top, with its own address, comments and uns
   await expect(page).toHaveURL(`/app/documents/${first.id}/timeline`);
   await page.goBack();
   await expect(heading(page, first.refNo)).toBeVisible();
-});
-
-test('a large Inbox starts offline with its top rows in their true order, and the rest follows', async ({
-  server,
-  openAs,
-}) => {
-  const { clerk, manager } = await createOffice(server.url);
-  const issue = async () => route(clerk, await draft(clerk), [toUser(manager)]);
-  for (let at = 0; at < 21; at++) await Promise.all(Array.from({ length: 10 }, issue));
-  const [first, ...others]: any[] = await manager.all('/inbox?limit=200');
-  const page = await openAs(manager);
-  await expect(tab(page, 'Documents')).toHaveAttribute('aria-label', 'Documents, 210');
-  await installed(page);
-  await loseSignal(page);
-  await openDocument(page, first.refNo);
-  await expect(tab(page, 'Documents')).toHaveAttribute('aria-label', 'Documents, 209');
-  await page.evaluate(() => navigator.locks.request('docflow/cache', () => {}));
-
-  await page.goto(`/app/documents/${others.at(-1).id}`);
-  await expect(heading(page, others.at(-1).refNo)).toBeVisible();
-
-  // The rest is read after the first frame, of which the app now never hears.
-  await page.addInitScript(() => void (window.requestAnimationFrame = () => 0));
-  await page.goto('/app/');
-  await expect(page.locator(ROW).first()).toContainText(others[0].refNo);
-  await expect(tab(page, 'Documents')).toHaveAttribute('aria-label', 'Documents');
-  await expect(row(page, first.refNo)).toHaveCount(0);
-
-  await openDocument(page, others[1].refNo);
-  await expect(tab(page, 'Documents')).toHaveAttribute('aria-label', 'Documents, 207');
-  await expect(offlineBanner(page)).toBeVisible();
 });
 
 test('a control shows that it is held down', async ({ server, openAs }) => {

@@ -6,6 +6,8 @@ export const LONGEST_TITLE = `${'Đề nghị '.repeat(12)}cấp ${'W'.repeat(10
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 
+export const ROW = '[role=button][aria-current]';
+
 /** A document's row in the Inbox. */
 export const row = (page: Page, refNo: string) => button(page, new RegExp(`^(Unread )?${refNo}`));
 

@@ -32,21 +32,22 @@ function lackingFrom(tab: InboxTab, filters: InboxFilters, sentIsCut: boolean): 
 
 /** The device's rows at once, in the server's order, with the server's own merged in when there are any. */
 export function useInboxList(tab: 'tasks', filters: InboxFilters): InboxList<TaskRow>;
-export function useInboxList(tab: InboxTab, filters: InboxFilters): InboxList<InboxItem>;
-export function useInboxList(tab: InboxTab, filters: InboxFilters): InboxList<InboxItem> {
+export function useInboxList(tab: InboxTab, filters: InboxFilters, openId?: string): InboxList<InboxItem>;
+export function useInboxList(tab: InboxTab, filters: InboxFilters, openId?: string): InboxList<InboxItem> {
   const { state, priority, overdue, q } = filters;
   const { id: userId } = useMe();
   const today = useToday();
   const reads = useQueue(queuedReads);
   const entries = useCache((cache) => cache.entries);
   const opening = useCache((cache) => cache.opening);
+  const staying = opening && openId;
   const documents = useMemo(() => {
     const stored = orderedDocuments(entries);
     const marked = withReads(stored, reads);
     // A read mark can move a row past the front's last one, where its neighbours are not known yet.
     const last = opening && stored.at(-1);
-    return last ? marked.filter((row) => byDocumentOrder(row, last) <= 0) : marked;
-  }, [entries, reads, opening]);
+    return last ? marked.filter((row) => row.id === staying || byDocumentOrder(row, last) <= 0) : marked;
+  }, [entries, reads, opening, staying]);
   const tasks = useMemo(() => tasksIn(entries), [entries]);
   const sentIsCut = useMemo(
     () => documents.filter((row) => row.sentAt).length >= workingSet.sent,

@@ -6,6 +6,7 @@ import { usePaneHeader } from '@/components/navigation/split-view';
 import { NotSentList } from '@/components/sync/not-sent-list';
 import { Button, EmptyState, ErrorState, Loader, Screen } from '@/components/ui';
 import { useDocument } from '@/hooks/use-document';
+import { useCache } from '@/stores/cache-store';
 
 export interface LoadedDocument {
   bundle: DocumentBundle;
@@ -23,11 +24,13 @@ export function WithDocument({ id, children }: WithDocumentProps): ReactElement 
   const { t } = useTranslation('documents');
   const header = usePaneHeader('/inbox');
   const { status, bundle, preview, retry } = useDocument(id);
-  if (bundle && preview) return children({ bundle, preview });
+  // A reply's forms start from the letter that it answers, which may not have been read yet.
+  const waits = useCache((cache) => cache.opening) && bundle?.document.replyToId;
+  if (bundle && preview && !waits) return children({ bundle, preview });
   return (
     <Screen {...header} title={t('detail.title')}>
       <NotSentList subjectId={id} />
-      {status === 'loading' && <Loader />}
+      {(status === 'loading' || !!waits) && <Loader />}
       {status === 'notOnDevice' && (
         <ErrorState
           title={t('detail.notOnDevice.title')}

@@ -47,9 +47,9 @@ function useOfTab(): OfTab {
 export function InboxRows(): ReactElement {
   const ofTab = useOfTab();
   const { tab, filters } = ofTab;
-  const list = useInboxList(tab, filters);
-  const reader = useReader();
   const openId = useOpenId();
+  const list = useInboxList(tab, filters, openId);
+  const reader = useReader();
   const listKey = JSON.stringify(ofTab);
   const rows = useOpenRowInPlace(list.rows, tab === 'documents' ? openId : undefined, listKey);
   const footer = (

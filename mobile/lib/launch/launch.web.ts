@@ -5,7 +5,11 @@ if ([base, `${base}/`].includes(location.pathname)) history.replaceState(null, '
 // The first use of Intl reads the browser's locale data, which another thread can do while the modules load.
 const readLocaleData =
   "'a'.localeCompare('b'); new Date().toLocaleString(undefined, { timeZone: 'UTC' }); close()";
-new Worker(URL.createObjectURL(new Blob([readLocaleData], { type: 'text/javascript' })));
+try {
+  new Worker(URL.createObjectURL(new Blob([readLocaleData], { type: 'text/javascript' })));
+} catch {
+  // The start is then only slower.
+}
 
 // Libraries make errors while they load, and to trace one through the bundle's top level V8 parses all of it again.
 // An import() would be a second download.
