@@ -5,6 +5,7 @@ import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
+import { errorCode } from '../operator-error';
 import { quickBrotli } from './compression';
 import { refusalFor, Throttled } from './failures';
 import type { Services } from './services';
@@ -13,6 +14,8 @@ import type { Services } from './services';
 const API_MARK = 'x-docflow';
 
 function refuse(reply: FastifyReply, error: unknown): FastifyReply {
+  // A caller that has gone ends the stream of its answer, which is no fault of the server's.
+  if (reply.raw.destroyed && errorCode(error) === 'ERR_STREAM_PREMATURE_CLOSE') return reply.send();
   const refusal = refusalFor(error, reply.log);
   if (refusal instanceof Throttled) reply.header('retry-after', refusal.retryAfterSeconds);
   return reply

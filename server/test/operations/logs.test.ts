@@ -37,3 +37,21 @@ test('the log tells what happened, and holds no token, code, password, search or
   for (const secret of [PASSWORD, code, admin.token, admin.refreshToken])
     expect(lines.join()).not.toContain(secret);
 });
+
+test('a device that loses its signal before a compressed answer is no error', async () => {
+  const lines: string[] = [];
+  const server = await startTestServer({ log: createLog('error', { write: (line) => lines.push(line) }) });
+  onTestFinished(server.close);
+  const { admin } = await createOrganization(server.url);
+  for (let n = 0; n < 5; n++) await draft(admin);
+  const leaving = new Promise((left) =>
+    server.app.server.once('request', (request) => request.once('end', () => left(request.socket.destroy()))),
+  );
+  const headers = { authorization: `Bearer ${admin.token}`, 'accept-encoding': 'br' };
+  await expect(fetch(`${server.url}/sync`, { method: 'POST', headers, body: '{}' })).rejects.toThrow();
+  await leaving;
+
+  // These take longer than the answer that nobody waits for.
+  for (let n = 0; n < 5; n++) await admin.post('/sync', {});
+  expect(lines).toEqual([]);
+});
