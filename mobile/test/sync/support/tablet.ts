@@ -4,6 +4,7 @@ import type { DocumentBundle, StateAction, TaskBundle } from '@docflow/domain';
 import { getAdapter } from 'axios';
 import { compressing } from '../../../lib/api/compressing';
 import { gzipped } from '../../../lib/api/gzip.web';
+import { keySeries } from '../../../lib/api/key-series';
 import { onlyTab } from '../../../lib/storage/only-tab';
 import { commentAction, documentAction, isWaiting, taskAction } from '../../../lib/sync/actions';
 import type { TaskProgress } from '../../../lib/sync/actions';
@@ -141,7 +142,7 @@ export class App {
     const { disk } = tablet;
     return {
       defaultServerUrl: tablet.serverUrl,
-      newKey: () => randomBytes(12).toString('base64url'),
+      newKey: keySeries(randomBytes),
       storage: {
         keys: () => this.io(() => [...disk.values.keys()]),
         read: (keys) => this.io(() => keys.map((key) => disk.values.get(key) ?? null)),
