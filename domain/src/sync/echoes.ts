@@ -4,7 +4,9 @@ import type { Echo, SyncAction } from './protocol';
 
 type Fields = Record<string, unknown>;
 
-const gist = ({ parentId, text }: Partial<Comment>): string => JSON.stringify([parentId, text]);
+/** An action's body may be any JSON. */
+const gist = ({ parentId, text }: { parentId?: unknown; text?: unknown }): string =>
+  typeof parentId === 'string' && typeof text === 'string' ? parentId + text : '';
 
 /** A comment that holds all of an action's body becomes that action's place, and its own other fields. */
 export function toEchoes(comments: Comment[], actions: SyncAction[]): (Comment | Echo)[] {

@@ -83,3 +83,23 @@ test.each([true, false])(
     expect(comments).toHaveLength(6);
   },
 );
+
+test('an action whose text is nested beyond reason is refused, and the others are still echoed', async () => {
+  const { admin } = await createOrganization(server.url);
+  const parent = { parentType: 'document', parentId: (await draft(admin)).id };
+  const { cursor } = await admin.post('/sync', {});
+  const actions = ['DEEP', 'Seen'].map((text) => ({
+    key: text.toLowerCase(),
+    method: 'POST',
+    path: '/comments',
+    body: { ...parent, text },
+  }));
+  const sent = JSON.stringify({ cursor, actions, tight: true }).replace(
+    '"DEEP"',
+    '['.repeat(50_000) + ']'.repeat(50_000),
+  );
+  expect(await sendPacked(admin, gzipSync(sent))).toMatchObject({
+    status: 200,
+    body: { results: [{ status: 422 }, { status: 201 }], comments: [{ echoOf: 1 }] },
+  });
+});
