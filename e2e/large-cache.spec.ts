@@ -1,18 +1,17 @@
 // A large cache starts with the top of the Inbox alone, and the rest is read after the first frame.
 import type { Page } from '@playwright/test';
+import { many } from '../server/test/support/many';
 import { createOffice, draft, link, route, toOrg, toUser } from '../server/test/support/office';
 import { button, heading } from './support/admin';
 import { openDocument, ROW, row, shown, tab } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { installed, loseSignal, offlineBanner } from './support/offline';
 
-async function enoughOf(make: () => Promise<unknown>) {
-  for (let at = 0; at < 21; at++) await Promise.all(Array.from({ length: 10 }, make));
-}
+const DOCUMENTS = 210;
 
 async function busyManager(url: string) {
   const { clerk, manager } = await createOffice(url);
-  await enoughOf(async () => route(clerk, await draft(clerk), [toUser(manager)]));
+  await many(DOCUMENTS, async () => route(clerk, await draft(clerk), [toUser(manager)]));
   const documents: any[] = await manager.all('/inbox?limit=200');
   return { manager, documents };
 }
@@ -78,7 +77,7 @@ test("a reply's Route form finds its recipient in a letter that is past the top"
   await link(home, partner);
   const letter = await route(partner.clerk, await draft(partner.clerk), [toOrg(home)]);
   await home.clerk.post(`/documents/${letter.id}/read`);
-  await enoughOf(() => draft(home.clerk));
+  await many(DOCUMENTS, () => draft(home.clerk));
   const reply = await draft(home.clerk, { replyToId: letter.id });
   const page = await stored(openAs(home.clerk));
 

@@ -61,6 +61,7 @@ export class StoredCache {
     );
     // The next save writes a shard from the first release again, in the form that opens faster.
     this.written = shards.map((shard, at) => (shard?.length && isInOnePiece(texts[at]) ? undefined : shard));
+    // A stored front may be stale or damaged, so the next save writes it again.
     if (front === null) this.written.push([]);
     return {
       ...manifest.state,

@@ -165,7 +165,7 @@ async function copiesOfADocument(count: number, textLength: number) {
   return applyChanges(emptyCache, { cursor: 'any', more: false, documents }, () => 'mark');
 }
 
-test('2,000 whole documents fit, and a change to one rewrites one shard', async () => {
+test('2,000 whole documents fit, and a change to one rewrites one shard, and the front if it is there', async () => {
   const { tablet, app } = await tabletOf(office.staff);
   const cache = withinBounds(await copiesOfADocument(2_000, 200));
   app.account.show(cache);
@@ -181,6 +181,13 @@ test('2,000 whole documents fit, and a change to one rewrites one shard', async 
   later.account.show(applyChanges(later.cache, { cursor: 'next', more: false, dropDocuments }, () => ''));
   await later.account.engine.finish();
   expect(writes).toBe(2);
+
+  const top = inboxOf(later).slice(0, 1);
+  later.account.show(
+    applyChanges(later.cache, { cursor: 'last', more: false, dropDocuments: top }, () => ''),
+  );
+  await later.account.engine.finish();
+  expect(writes).toBe(2 + 3);
 });
 
 test('a cache from the first release opens whole with no signal, and is stored again in the faster form', async () => {

@@ -1,5 +1,6 @@
 import { listDocuments } from '@docflow/domain';
 import { beforeAll, expect, test } from 'vitest';
+import { many } from '../support/many';
 import { createOffice, draft, route, toUser, type Office } from '../support/office';
 import { act } from '../support/tracking';
 import { useServer } from '../support/use-server';
@@ -28,8 +29,7 @@ beforeAll(async () => {
     await act(manager, document, 'return');
     if (n % 2 === 0) await act(clerk, document, 'read');
   }
-  for (let from = 0; from < FILLER; from += 60)
-    await Promise.all(Array.from({ length: 60 }, () => draft(clerk, { title: 'Other' })));
+  await many(FILLER, () => draft(clerk, { title: 'Other' }));
   for (const id of ids) views.push(await clerk.get(`/documents/${id}`));
 }, 300_000);
 

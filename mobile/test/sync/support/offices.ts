@@ -3,6 +3,7 @@ import type { DocumentBundle } from '@docflow/domain';
 import { comment, createOrganization, draft, renew, route } from '../../../../server/test/support/office';
 import type { Organization, Person as Member } from '../../../../server/test/support/office';
 
+export { many } from '../../../../server/test/support/many';
 export { link, PASSWORD } from '../../../../server/test/support/office';
 
 /** A colleague at a desk, whose connection never fails. */
@@ -64,14 +65,3 @@ export async function foundOffice(url: string, type = 'province') {
   return { ...organization, finance, legal, clerk, manager, staff };
 }
 export type Office = Awaited<ReturnType<typeof foundOffice>>;
-
-/** Runs `make` for 0 to `count`, a few at a time. */
-export async function many<Made>(count: number, make: (index: number) => Promise<Made>) {
-  const made: Made[] = [];
-  let next = 0;
-  const work = async () => {
-    for (let index = next++; index < count; index = next++) made[index] = await make(index);
-  };
-  await Promise.all([work(), work(), work(), work()]);
-  return made;
-}
