@@ -23,8 +23,12 @@ function rowsInView(page: Page, scrollTo?: number) {
       await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
       const view = list.getBoundingClientRect();
       let covered = view.top;
-      const numbers = [...list.querySelectorAll(selector)].flatMap((each) => {
-        const box = each.getBoundingClientRect();
+      const drawn = [...list.querySelectorAll(selector)].map((each) => ({
+        each,
+        box: each.getBoundingClientRect(),
+      }));
+      drawn.sort((one, other) => one.box.top - other.box.top);
+      const numbers = drawn.flatMap(({ each, box }) => {
         if (box.bottom <= view.top || box.top >= view.bottom) return [];
         if (Math.abs(Math.max(box.top, view.top) - covered) > 1) throw new Error(`Misplaced at ${covered}`);
         covered = box.bottom;
@@ -53,6 +57,39 @@ test('a long Inbox fills its view after a jump, and starts from the top for a se
   await page.getByRole('searchbox').fill('letter');
   const found = documents.filter(({ title }) => title.startsWith('Letter')).map(({ refNo }) => refNo);
   expect((await rowsInView(page)).slice(0, 4)).toEqual(found.slice(0, 4));
+});
+
+test('a long scroll reuses its elements, and leaves them in order for the keyboard', async ({
+  server,
+  openAs,
+}) => {
+  const { clerk, documents } = await fillInbox(server.url, 100);
+  const page = await openAs(clerk);
+  const order = documents.map(({ refNo }) => refNo).join();
+  await openDocument(page, documents[0].refNo);
+
+  const elements = await page.evaluate(async (selector) => {
+    let list = document.querySelector(selector) as HTMLElement;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement as HTMLElement;
+    const seen = new Set<Element>();
+    while (list.scrollTop < 9_000) {
+      list.scrollBy(0, 130);
+      await new Promise(requestAnimationFrame);
+      list.querySelectorAll(selector).forEach((each) => seen.add(each));
+    }
+    return seen.size;
+  }, ROW);
+  expect(elements).toBeLessThan(70);
+
+  const inView = await rowsInView(page);
+  expect(order).toContain(inView.join());
+  // Neither the focus nor the selection has passed to another document.
+  await expect(page.locator(`${ROW}:is(:focus, [aria-current=true])`)).toHaveCount(0);
+  await expect(async () => {
+    const drawn = (await page.locator(ROW).allInnerTexts()).join().match(/\w+-\d{4}-\d{5}/g);
+    expect(order).toContain(drawn?.join());
+  }).toPass({ timeout: 20_000 });
+  await openDocument(page, inView[2] as string);
 });
 
 test('the keyboard walks through rows that were not drawn yet, and opens one', async ({ server, openAs }) => {

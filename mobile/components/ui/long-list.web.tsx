@@ -1,6 +1,5 @@
 // In a browser FlatList measures each row on a timer, and draws all of its cells again for each new one.
 import {
-  defaultRangeExtractor,
   measureElement,
   observeElementRect,
   useVirtualizer,
@@ -24,6 +23,7 @@ import { cssOf, webStyle } from '@/lib/styles/css.web';
 import { pane } from '@/lib/styles/pane';
 import { groundOf } from '@/lib/styles/shared-styles';
 import type { LongListProps } from './long-list-props';
+import { PlacedRows } from './placed-rows.web';
 import { useRowKeys } from './use-row-keys';
 
 /** Drawn beyond each edge, so that a scroll finds them ready. */
@@ -49,20 +49,28 @@ export function LongList<Row extends { id: string }>({
   // A new list begins with only what fills its view, unless it is scrolled at once.
   const shown = useAfterFrame(listKey) || lastGap?.listKey === listKey;
   const viewHeight = useRef(0);
-  const firstView = ({ count }: Range): number[] => [
-    ...Array(Math.min(count, Math.ceil(viewHeight.current / leastRowHeight))).keys(),
-  ];
+  // As many wherever the view is, so that each row that comes finds an element that another has left.
+  const drawnOf = ({ startIndex, count }: Range): number[] => {
+    const [top, spare] = shown ? [startIndex, SPARE_ROWS] : [0, 0];
+    const first = Math.max(0, top - spare);
+    const end = Math.min(count, top + Math.ceil(viewHeight.current / leastRowHeight) + spare);
+    return Array.from({ length: end - first }, (_, at) => first + at);
+  };
+  const restedAt = useRef(0);
+  const [reuses, setReuses] = useState(false);
   // eslint-disable-next-line react-hooks/incompatible-library -- no memoized child is given the virtualizer's values
   const list = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scroller.current,
     getItemKey: keyAt,
     estimateSize: () => leastRowHeight,
-    overscan: SPARE_ROWS,
-    rangeExtractor: shown ? defaultRangeExtractor : firstView,
+    rangeExtractor: drawnOf,
     // New rows are drawn between frames. Only a gap in the view holds a frame up.
     useFlushSync: false,
     onChange: (own, scrolled) => {
+      if (!own.isScrolling) restedAt.current = own.scrollOffset ?? 0;
+      const far = Math.abs((own.scrollOffset ?? 0) - restedAt.current) > viewHeight.current;
+      setReuses(far && !scroller.current?.contains(document.activeElement));
       if (scrolled && hasGap(own)) flushSync(() => noteGap({ listKey }));
     },
     directDomUpdates: true,
@@ -85,9 +93,15 @@ export function LongList<Row extends { id: string }>({
   const backToTop = useEffectEvent(() => isScrolled && list.scrollToOffset(0));
   useLayoutEffect(() => void backToTop(), [listKey]);
 
-  // New rows are laid out at once, or the next frame would have that to do on top of its painting.
+  // New rows are laid out and measured at once, or the next frame would have that to do on top of its painting.
+  const measureNew = useEffectEvent(() =>
+    items
+      .filter(({ key }) => !list.itemSizeCache.has(key))
+      .map(({ key, index }) => [index, (list.elementsCache.get(key) as HTMLElement).offsetHeight] as const)
+      .forEach(([index, height]) => height && list.resizeItem(index, height)),
+  );
   const [first, last] = [items[0]?.index, items.at(-1)?.index];
-  useLayoutEffect(() => void (isScrolled && scroller.current?.getClientRects()), [isScrolled, first, last]);
+  useLayoutEffect(() => void (isScrolled && measureNew()), [isScrolled, first, last]);
 
   const atEnd = (last ?? -1) === rows.length - 1;
   const reachEnd = useEffectEvent(onEndReached);
@@ -100,11 +114,12 @@ export function LongList<Row extends { id: string }>({
       {/* On a ground of its own the browser keeps all rows in one layer. */}
       <div ref={scroller} {...cssOf([pane, scrolling, groundOf(colors.background)])}>
         <div ref={list.containerRef} style={styles.rows}>
-          {items.map(({ key, index }) => (
-            <div key={key} ref={list.measureElement} data-index={index} style={styles.row}>
-              {renderRow(rows[index] as Row)}
-            </div>
-          ))}
+          <PlacedRows
+            items={items}
+            reuses={reuses}
+            measure={list.measureElement}
+            renderAt={(index) => renderRow(rows[index] as Row)}
+          />
         </div>
         {rows.length === 0 && empty}
         {footer}
@@ -122,5 +137,4 @@ const { scrolling } = StyleSheet.create({
 const styles = {
   frame: { position: 'relative', flex: 1 },
   rows: { position: 'relative', flexShrink: 0 },
-  row: { ...column, position: 'absolute', width: '100%', contain: 'content' },
 } satisfies Record<string, CSSProperties>;
