@@ -7,6 +7,7 @@ import { currentReads, markNotificationRead, withNotificationRead } from '@/lib/
 import { useCache } from '@/stores/cache-store';
 import { useQueue } from '@/stores/queue-store';
 import { useInFront } from './use-in-front';
+import { useAddressLags } from './use-open-in-place';
 import { useServerPages } from './use-server-pages';
 
 interface Notifications {
@@ -54,7 +55,9 @@ export function useNotifications(): Notifications {
 /** Reads the notifications about a document or task while it is on screen. Returns whether it is. */
 export function useReadNotificationsOf(subjectId: string | undefined): boolean {
   const inFront = useInFront();
-  const seen = useIsFocused() && inFront;
+  // A row keeps its place through a read mark only once it is in the address.
+  const lags = useAddressLags();
+  const seen = useIsFocused() && inFront && !lags;
   const items = useCache((cache) => cache.notifications.items);
   useEffect(() => {
     if (seen) items.filter(({ refId }) => refId === subjectId).forEach(markNotificationRead);

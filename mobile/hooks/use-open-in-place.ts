@@ -1,13 +1,10 @@
-// Beside its list, a detail shows the next row at once. The navigators cost as much again, and follow.
+// Beside its list, a detail shows the next row at once. The navigators, the list's order and read marks follow.
 import { useIsFocused, useLocalSearchParams, useNavigation, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useAfterFrame } from './use-after-frame';
 
 const useChange = create<{ from?: string; to?: string }>(() => ({}));
-
-const useSuccessorOf = (id: string | undefined): string | undefined =>
-  useChange(({ from, to }) => (from === id ? to : undefined));
 
 /** Has the open screen, which must use `useShownId`, show another document or task. */
 export function showInPlace(from: string, to: string): void {
@@ -18,17 +15,19 @@ function forgetChangeOf(id: string): void {
   if (useChange.getState().from === id) useChange.setState({}, true);
 }
 
-/** The document or task that is open, as its list sees it. */
-export function useOpenId(): string | undefined {
-  const [, , id] = usePathname().split('/');
-  return useSuccessorOf(id) ?? id;
-}
+/** The document or task in the address. */
+export const useOpenId = (): string | undefined => usePathname().split('/')[2];
+
+export const useIsShown = (id: string, inAddress: boolean): boolean =>
+  useChange(({ to }) => (to ? to === id : inAddress));
+
+export const useAddressLags = (): boolean => useChange(({ to }) => to !== undefined);
 
 /** What a screen with an `[id]` in its address is to show. */
 export function useShownId(): string {
   const { id } = useLocalSearchParams<{ id: string }>();
   const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
-  const successor = useSuccessorOf(id);
+  const successor = useChange(({ from, to }) => (from === id ? to : undefined));
   const focused = useIsFocused();
   const shown = (focused && successor) || id;
   const drawn = useAfterFrame(shown);

@@ -3,6 +3,7 @@ import { PendingMark } from '@/components/sync/pending-mark';
 import { Badges, Box, Icon, Row, Text, Touchable } from '@/components/ui';
 import { radius, size, space, typography } from '@/constants/theme';
 import { isTask, type InboxItem } from '@/hooks/use-inbox-list';
+import { useIsShown } from '@/hooks/use-open-in-place';
 import { themedStyles } from '@/hooks/use-theme';
 import { phrase } from '@/lib/i18n/phrases';
 import { useOpenRow } from './open-row';
@@ -12,19 +13,20 @@ import type { Reader } from './use-reader';
 interface InboxRowProps {
   row: InboxItem;
   reader: Reader;
-  selected?: boolean;
+  inAddress?: boolean;
   sent?: boolean;
 }
 
 export const InboxRow = memo(function InboxRow({
   row,
   reader,
-  selected = false,
+  inAddress = false,
   sent = false,
 }: InboxRowProps): ReactElement {
   const { href, unread, heading, aside, lines, badges, files } = isTask(row)
     ? taskContent(row, reader)
     : documentContent(row, reader, sent);
+  const selected = useIsShown(row.id, inAddress);
   const styles = useStyles();
   const open = useOpenRow();
   return (

@@ -65,7 +65,7 @@ export function InboxRows(): ReactElement {
       listKey={listKey}
       leastRowHeight={leastRowHeight(tab !== 'tasks')}
       renderRow={(row) => (
-        <InboxRow row={row} reader={reader} selected={row.id === openId} sent={tab === 'sent'} />
+        <InboxRow row={row} reader={reader} inAddress={row.id === openId} sent={tab === 'sent'} />
       )}
       empty={list.loading ? <Loader /> : <NoRows {...ofTab} />}
       footer={footer}
