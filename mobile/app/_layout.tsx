@@ -1,12 +1,11 @@
 import '@/lib/i18n';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useReducer, type ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { InsecureNotice } from '@/components/account/insecure-notice';
 import { AppTheme } from '@/components/navigation/app-theme';
 import { GestureRoot } from '@/components/navigation/gesture-root';
+import { ScreenStack } from '@/components/navigation/navigators';
 import { SyncHost } from '@/components/sync/sync-host';
 import { Overlays } from '@/components/ui';
 import { isSecurePage } from '@/lib/account/secure-page';
@@ -17,8 +16,6 @@ import { useSession } from '@/stores/session-store';
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
 void preventAutoHideAsync();
-// Off by default in a browser, where the keyboard would then walk through the tabs that are out of view.
-enableScreens();
 
 export default function RootLayout(): ReactElement {
   const fontsSettled = useFontsSettled();
@@ -35,7 +32,7 @@ export default function RootLayout(): ReactElement {
       <AppTheme>
         <QueryClientProvider client={queryClient}>
           {isSecurePage ? <SyncHost showsScreen={ready} /> : <InsecureNotice />}
-          {ready && isSecurePage && <Stack screenOptions={{ headerShown: false }} />}
+          {ready && isSecurePage && <ScreenStack />}
           <Overlays />
         </QueryClientProvider>
       </AppTheme>

@@ -1,7 +1,2 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-
-/** A stack of their own, so that signing in leaves none of these screens behind the Inbox. */
-export default function AccountLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
-}
+// A stack of their own, so that signing in leaves none of these screens behind the Inbox.
+export { ScreenStack as default } from '@/components/navigation/navigators';

@@ -1,7 +1,7 @@
-import { Tabs } from 'expo-router/js-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { MembersOnly } from '@/components/navigation/gates';
 import { BesideNavigation, MainNavigation } from '@/components/navigation/main-navigation';
+import { ScreenTabs } from '@/components/navigation/navigators';
 import { PushHost } from '@/components/notifications/push-host';
 import { useLayout } from '@/hooks/use-layout';
 import { warmUp } from '@/lib/launch/warm-up';
@@ -14,11 +14,7 @@ export default function TabsLayout(): ReactElement {
   return (
     <MembersOnly>
       <BesideNavigation>
-        <Tabs
-          backBehavior="history"
-          tabBar={(props) => <MainNavigation {...props} />}
-          screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-        />
+        <ScreenTabs barAt={wide ? 'left' : 'bottom'} renderBar={(props) => <MainNavigation {...props} />} />
       </BesideNavigation>
       <PushHost />
     </MembersOnly>

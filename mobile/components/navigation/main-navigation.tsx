@@ -1,9 +1,9 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useSegments } from 'expo-router';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Bordered, Count, Icon, Text, Touchable } from '@/components/ui';
 import { radius, size, space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
@@ -12,6 +12,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { useMe } from '@/stores/session-store';
 import { destinationsFor, isTabRoot, type Destination } from './destinations';
 import { Logo } from './logo';
+import type { TabBarProps } from './navigator-props';
 
 interface EntryProps {
   destination: Destination;
@@ -59,7 +60,8 @@ export function BesideNavigation({ children }: { children: ReactNode }): ReactEl
 }
 
 /** The orange bar of a phone, or the rail of a tablet. */
-export function MainNavigation({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export function MainNavigation({ state, navigation }: TabBarProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const styles = useStyles();
   const { wide } = useLayout();

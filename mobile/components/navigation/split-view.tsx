@@ -1,4 +1,4 @@
-import { router, Stack, usePathname, useSegments, type Href } from 'expo-router';
+import { router, usePathname, useSegments, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Bordered, type ScreenProps } from '@/components/ui';
@@ -7,6 +7,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { showInPlace } from '@/hooks/use-open-in-place';
 import { themedStyles } from '@/hooks/use-theme';
 import { isTabRoot } from './destinations';
+import { ScreenStack } from './navigators';
 
 const LIST_SHARE = 0.34;
 const DETAIL = /^\/(?<kind>documents|tasks)\/(?!new$)(?<id>[^/?]+)$/;
@@ -23,7 +24,7 @@ export function SplitView({ list }: { list: ReactNode }): ReactElement {
         </View>
       )}
       <View style={styles.detail}>
-        <Stack screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }} />
+        <ScreenStack still={wide} />
       </View>
     </View>
   );

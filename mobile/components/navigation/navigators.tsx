@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import type { StackProps, TabsProps } from './navigator-props';
+
+export const ScreenStack = ({ still }: StackProps): ReactElement => (
+  <Stack screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }} />
+);
+
+export const ScreenTabs = ({ barAt, renderBar }: TabsProps): ReactElement => (
+  <Tabs
+    backBehavior="history"
+    tabBar={renderBar}
+    screenOptions={{ headerShown: false, tabBarPosition: barAt }}
+  />
+);
