@@ -16,9 +16,10 @@ const projectFor = (platform) => {
     setupFiles: [...preset.setupFiles, '<rootDir>/test/app/support/native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/each-test.ts'],
     // Expo Router's test renderer turns fake timers on, and these tests wait for a real server.
+    // `hrtime` stays fake: with nothing left to fake, Jest fakes everything.
     fakeTimers: {
       doNotFake: [
-        ...['Date', 'hrtime', 'nextTick', 'performance', 'queueMicrotask'],
+        ...['Date', 'nextTick', 'performance', 'queueMicrotask'],
         ...['Timeout', 'Interval', 'Immediate'].flatMap((timer) => [`set${timer}`, `clear${timer}`]),
         ...['AnimationFrame', 'IdleCallback'].flatMap((timer) => [`request${timer}`, `cancel${timer}`]),
       ],

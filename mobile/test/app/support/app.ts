@@ -14,6 +14,7 @@ export async function openApp(initialUrl = '/') {
   await device.start();
   await device.setServerUrl(process.env.STAND_IN_URL!);
   renderRouter(join(__dirname, '../../../app'), { initialUrl });
+  expect(setTimeout).not.toHaveProperty('clock');
 }
 
 export async function leaveApp() {

@@ -22,10 +22,6 @@ jest.mock('expo-secure-store', () => {
 // The tests render the root themselves.
 jest.mock('expo-router/entry', () => ({}));
 
-jest.mock('react-native-screens', () => ({
-  ...jest.requireActual('react-native-screens'),
-  enableScreens() {},
-}));
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
