@@ -67,8 +67,8 @@ function matcher<Row extends { state: string; priority: Priority }>(
 ): (row: Row) => boolean {
   const needle = foldText(filters.q ?? '');
   const folded = (row: Row): string => {
-    const text = foldedRows.get(row) ?? fold(row);
-    foldedRows.set(row, text);
+    let text = foldedRows.get(row);
+    if (text === undefined) foldedRows.set(row, (text = fold(row)));
     return text;
   };
   return (row) =>
