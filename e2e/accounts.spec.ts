@@ -184,6 +184,20 @@ test('a link waits for sign-in, and the page left at sign-out does not', async (
   await expect(page).toHaveURL(/\/app\/inbox$/);
 });
 
+test("signing in works after a sign-out and the browser's Back", async ({ server, openAs }) => {
+  const { admin } = await createOrganization(server.url);
+  const page = await openAs(admin);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Sign out').click();
+  await field(page, 'Email').fill('the form before Back');
+
+  await page.goBack();
+  await expect(field(page, 'Email')).toHaveValue('');
+  await signIn(page, admin);
+
+  await expect(heading(page, 'Inbox')).toBeVisible();
+});
+
 test("an invitation opened on somebody else's sign-in waits for them to sign out", async ({
   server,
   openAs,

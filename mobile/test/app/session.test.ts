@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { device } from '@/lib/sync/device';
+import { useWaitingLink } from '@/stores/waiting-link-store';
 import { draft, route, toUser } from '../../../server/test/support/office';
 import { newOffice, openApp, openAs, signIn } from './support/app';
 import { network } from './support/network';
@@ -14,6 +16,17 @@ test('signing in opens the Inbox, with what is waiting', async () => {
   await signIn(manager);
   expect(await screen.findByText('Flood relief funds')).toBeOnTheScreen();
   expect(screen).toHavePathname('/inbox');
+});
+
+test('a link that arrives while Sign-in is open waits for it', async () => {
+  const { manager } = await newOffice();
+  await openApp();
+  await screen.findByLabelText('Email');
+  router.navigate('/dashboard');
+  await waitFor(() => expect(useWaitingLink.getState().href).toBe('/dashboard'));
+  await waitFor(() => expect(screen).toHavePathname('/sign-in'));
+  await signIn(manager);
+  await waitFor(() => expect(screen).toHavePathname('/dashboard'));
 });
 
 test('a 401 is met with one refresh, and the user stays signed in', async () => {
