@@ -257,6 +257,8 @@ test('an opened row keeps its place, and a document that is deleted while open s
   await openDocument(page, first.refNo);
   await expect(tab(page, 'Documents')).toHaveAccessibleName('Documents, 1');
   await expect(rows).toHaveText(order(first, second, own));
+  for (const name of ['Settings', 'Inbox']) await tab(page, name).click();
+  await expect(rows).toHaveText(order(first, second, own));
   await openDocument(page, own.refNo);
   await expect(rows).toHaveText(order(second, first, own));
 

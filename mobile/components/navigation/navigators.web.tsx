@@ -6,7 +6,7 @@ import { Box } from '@/components/ui';
 import { pane } from '@/lib/styles/pane';
 import type { StackProps, TabBarProps, TabsProps } from './navigator-props';
 
-/** A screen is built when it is first shown, and keeps its state behind the others. */
+/** A screen keeps its state behind the others. With `lazy` it is built only when it is first shown. */
 function Screens({ lazy }: { lazy?: boolean }): ReactElement {
   const { state, descriptors, NavigationContent } = Navigator.useContext();
   const shown = state.routes[state.index]?.key ?? '';

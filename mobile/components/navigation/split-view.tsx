@@ -38,7 +38,7 @@ export function useOpenDetail(): (href: Href) => void {
   return (href) => {
     const [open, next] = [path, href].map((address) => DETAIL.exec(String(address))?.groups);
     if (!replaces) router.push(href);
-    else if (open?.id && next?.id && open.kind === next.kind) showInPlace(open.id, next.id);
+    else if (next?.id && open?.kind === next.kind) showInPlace(next.id);
     else router.replace(href);
   };
 }
