@@ -126,6 +126,47 @@ test('on a phone the Inbox is where it was left, after a document', async ({ ser
   expect(await rowsInView(page)).toEqual(before);
 });
 
+test('an Inbox that is left in the middle of a scroll has its rows on return', async ({ server, openAs }) => {
+  const { clerk, documents } = await fillInbox(server.url, 40);
+  const page = await openAs(clerk);
+  await expect(row(page, documents[0].refNo)).toBeVisible();
+  await tab(page, 'Settings').evaluate((settings: HTMLElement) =>
+    addEventListener('scroll', () => setTimeout(() => settings.click()), { capture: true, once: true }),
+  );
+
+  await row(page, documents[0].refNo).hover();
+  await page.mouse.wheel(0, 3_000);
+  await expect(heading(page, 'Settings')).toBeVisible();
+  // The list learns on a timer that its scroll has ended.
+  await page.waitForTimeout(500);
+  await tab(page, 'Inbox').click();
+
+  await expect(heading(page, 'Inbox')).toBeVisible();
+  expect(await rowsInView(page)).not.toContain(documents[0].refNo);
+});
+
+test('of rows pressed in quick succession, the last one stays open', async ({ server, openAs }) => {
+  const { clerk, documents } = await fillInbox(server.url, 3);
+  const page = await openAs(clerk);
+  await openDocument(page, documents[0].refNo);
+
+  for (let round = 1; round <= 15; round++) {
+    const [one, last] = [(2 * round - 1) % 3, (2 * round) % 3];
+    await page.locator(ROW).evaluateAll(
+      async (rows: HTMLElement[], { pressed, pause }) => {
+        for (const at of pressed) {
+          rows[at]?.click();
+          await new Promise((resolve) => setTimeout(resolve, pause));
+        }
+      },
+      { pressed: [one, last], pause: 3 * round },
+    );
+    await expect(page).toHaveURL(`/app/documents/${documents[last].id}`);
+    await expect(heading(page, documents[last].refNo)).toBeVisible();
+    await expect(page.locator(`${ROW}[aria-current=true]`)).toContainText(documents[last].refNo);
+  }
+});
+
 test('the next document opens at its top, with its own address, comments and unsent text', async ({
   server,
   openAs,

@@ -1,6 +1,7 @@
 // In a browser FlatList measures each row on a timer, and draws all of its cells again for each new one.
 import {
   measureElement,
+  observeElementOffset,
   observeElementRect,
   useVirtualizer,
   type Range,
@@ -51,9 +52,9 @@ export function LongList<Row extends { id: string }>({
   const viewHeight = useRef(0);
   // As many wherever the view is, so that each row that comes finds an element that another has left.
   const drawnOf = ({ startIndex, count }: Range): number[] => {
-    const [top, spare] = shown ? [startIndex, SPARE_ROWS] : [0, 0];
-    const first = Math.max(0, top - spare);
-    const end = Math.min(count, top + Math.ceil(viewHeight.current / leastRowHeight) + spare);
+    const inView = Math.ceil(viewHeight.current / leastRowHeight);
+    const first = shown ? Math.max(0, startIndex - SPARE_ROWS) : 0;
+    const end = Math.min(count, shown ? startIndex + inView + SPARE_ROWS : inView);
     return Array.from({ length: end - first }, (_, at) => first + at);
   };
   const restedAt = useRef(0);
@@ -70,6 +71,7 @@ export function LongList<Row extends { id: string }>({
     onChange: (own, scrolled) => {
       if (!own.isScrolling) restedAt.current = own.scrollOffset ?? 0;
       const far = Math.abs((own.scrollOffset ?? 0) - restedAt.current) > viewHeight.current;
+      // The focus would pass to another row with its element.
       setReuses(far && !scroller.current?.contains(document.activeElement));
       if (scrolled && hasGap(own)) flushSync(() => noteGap({ listKey }));
     },
@@ -82,7 +84,11 @@ export function LongList<Row extends { id: string }>({
         viewHeight.current = rect.height;
         report(rect);
       }),
-    // Only the observer measures: asking each new row its height would lay the page out again for each.
+    observeElementOffset: (own, report) =>
+      observeElementOffset(own, (offset, scrolling) =>
+        report(own.scrollElement?.clientHeight ? offset : (own.scrollOffset ?? 0), scrolling),
+      ),
+    // Asking each row its height as it is attached would lay the page out again for each.
     measureElement: (row, entry, own): number =>
       (entry && measureElement(row, entry, own)) ||
       (own.itemSizeCache.get(own.options.getItemKey(own.indexFromElement(row))) ?? leastRowHeight),
@@ -97,7 +103,7 @@ export function LongList<Row extends { id: string }>({
   const measureNew = useEffectEvent(() =>
     items
       .filter(({ key }) => !list.itemSizeCache.has(key))
-      .map(({ key, index }) => [index, (list.elementsCache.get(key) as HTMLElement).offsetHeight] as const)
+      .map(({ key, index }) => [index, list.elementsCache.get(key)?.clientHeight] as const)
       .forEach(([index, height]) => height && list.resizeItem(index, height)),
   );
   const [first, last] = [items[0]?.index, items.at(-1)?.index];

@@ -21,11 +21,10 @@ export function PlacedRows({ items, reuses, measure, renderAt }: PlacedRowsProps
   useEffect(() => {
     const tidier = !reuses && slotsTidier(slots, rows);
     if (!tidier) return;
-    const frame = requestAnimationFrame(() =>
-      setPlaced((now) =>
-        now.slots === slots ? { signature, slots: document.querySelector(':active') ? slots : tidier } : now,
-      ),
-    );
+    let frame = requestAnimationFrame(function step() {
+      if (document.querySelector('[data-index]:active')) frame = requestAnimationFrame(step);
+      else setPlaced((now) => (now.slots === slots ? { signature, slots: tidier } : now));
+    });
     return () => cancelAnimationFrame(frame);
   });
 

@@ -3,6 +3,7 @@ import type { Key } from 'react';
 
 export interface Slot {
   id: number;
+  /** Its key from `useRowKeys`. */
   row: Key;
 }
 
