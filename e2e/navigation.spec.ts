@@ -22,6 +22,8 @@ test('a tab keeps its screens behind another, and its second press goes back to 
 
   await destination(page, 'Settings').click();
   await expect(tab(page, 'Sent')).toBeHidden();
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toContainText('Change name');
   await destination(page, 'Inbox').click();
   await expect(page).toHaveURL(timeline);
   await expect(page.getByRole('searchbox')).toHaveValue(letter.refNo);

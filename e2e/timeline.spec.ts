@@ -12,7 +12,7 @@ import {
 import { act, canSee, show } from '../server/test/support/tracking';
 import { expectAccessible } from './support/accessibility';
 import { button, dialog } from './support/admin';
-import { act as actOnScreen, openDocument, shown } from './support/documents';
+import { act as actOnScreen, leaveWhileScrolling, openDocument, shown, tab } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { loseSignal, regainSignal } from './support/offline';
 import { entry, openTimeline, sendCircular, whereabouts } from './support/timeline';
@@ -140,6 +140,10 @@ test('500 steps draw only those in view, and scroll to the first', async ({ serv
     await expect(entry(page, /Round 1$/)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
   await expect.poll(() => page.getByRole('article').count()).toBeLessThan(100);
+
+  await leaveWhileScrolling(page, -10);
+  await tab(page, 'Inbox').click();
+  await expect(entry(page, /Round 2$/)).toBeInViewport();
 });
 
 test('a recall warns about copies on devices, and an opening made offline shows afterwards', async ({

@@ -22,6 +22,16 @@ export async function openDocument(page: Page, refNo: string) {
   await expect(heading(page, refNo)).toBeVisible();
 }
 
+/** Turns the wheel, and goes to Settings before the list's timer has told it that the scroll is over. */
+export async function leaveWhileScrolling(page: Page, by: number) {
+  await tab(page, 'Settings').evaluate((settings: HTMLElement) =>
+    addEventListener('scroll', () => setTimeout(() => settings.click()), { capture: true, once: true }),
+  );
+  await page.mouse.wheel(0, by);
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await page.waitForTimeout(500);
+}
+
 /** Saves the open form, and returns the number that the draft was given. */
 export async function saveDraft(page: Page) {
   await button(page, 'Save draft').click();

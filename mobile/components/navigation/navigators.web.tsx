@@ -3,6 +3,7 @@ import { Navigator, TabRouter, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/components/ui';
+import { webStyle } from '@/lib/styles/css.web';
 import { pane } from '@/lib/styles/pane';
 import type { StackProps, TabBarProps, TabsProps } from './navigator-props';
 
@@ -73,5 +74,6 @@ export const ScreenTabs = (props: TabsProps): ReactElement => (
 const styles = StyleSheet.create({
   frame: { flex: 1, position: 'relative' },
   across: { flexDirection: 'row' },
-  hidden: { display: 'none' },
+  // Under `display: none` a list would measure zero, and lose its place.
+  hidden: webStyle({ visibility: 'hidden', contentVisibility: 'hidden' }),
 });

@@ -1,7 +1,6 @@
 // In a browser FlatList measures each row on a timer, and draws all of its cells again for each new one.
 import {
   measureElement,
-  observeElementOffset,
   observeElementRect,
   useVirtualizer,
   type Range,
@@ -77,17 +76,11 @@ export function LongList<Row extends { id: string }>({
     },
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
-    // Behind another screen everything measures zero, and the list must keep its place.
     observeElementRect: (own, report) =>
       observeElementRect(own, (rect) => {
-        if (rect.height === 0) return;
         viewHeight.current = rect.height;
         report(rect);
       }),
-    observeElementOffset: (own, report) =>
-      observeElementOffset(own, (offset, scrolling) =>
-        report(own.scrollElement?.clientHeight ? offset : (own.scrollOffset ?? 0), scrolling),
-      ),
     // Asking each row its height as it is attached would lay the page out again for each.
     measureElement: (row, entry, own): number =>
       (entry && measureElement(row, entry, own)) ||
