@@ -1,4 +1,4 @@
-// Stores a small backup made by this version, with what its people saw. Run it once for each release:
+// Stores a small backup made by this version, with what its people saw. Run it once for each new format:
 //   npx tsx server/test/stored/make.ts
 import { writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
