@@ -4,12 +4,17 @@ import { shown } from './documents';
 
 export const offlineBanner = (page: Page) => button(page, /^Offline Last sync/);
 
+const isSyncCall = ({ pathname }: URL) => pathname === '/sync';
+
 export async function loseSignal(page: Page) {
   await page.context().setOffline(true);
+  // Chromium's offline mode can let a request through just after a reload.
+  await page.context().route(isSyncCall, (call) => call.abort('internetdisconnected'));
   await expect(offlineBanner(page)).toBeVisible();
 }
 
 export async function regainSignal(page: Page) {
+  await page.context().unroute(isSyncCall);
   await page.context().setOffline(false);
   await expect(offlineBanner(page)).toBeHidden();
 }
