@@ -1,11 +1,8 @@
-import type { Page } from '@playwright/test';
 import { createOffice, draft } from '../server/test/support/office';
 import { button, field, heading } from './support/admin';
 import { PHONE, TABLET } from './support/devices';
 import { openDocument, tab } from './support/documents';
 import { expect, test } from './support/fixtures';
-
-const destination = (page: Page, name: string) => page.getByRole('navigation').getByRole('tab', { name });
 
 test('a tab keeps its screens behind another, and its second press goes back to its list', async ({
   server,
@@ -20,15 +17,15 @@ test('a tab keeps its screens behind another, and its second press goes back to 
   const timeline = `/app/documents/${letter.id}/timeline`;
   await expect(page).toHaveURL(timeline);
 
-  await destination(page, 'Settings').click();
+  await tab(page, 'Settings').click();
   await expect(tab(page, 'Sent')).toBeHidden();
   await page.keyboard.press('Tab');
   await expect(page.locator(':focus')).toContainText('Change name');
-  await destination(page, 'Inbox').click();
+  await tab(page, 'Inbox').click();
   await expect(page).toHaveURL(timeline);
   await expect(page.getByRole('searchbox')).toHaveValue(letter.refNo);
 
-  await destination(page, 'Inbox').click();
+  await tab(page, 'Inbox').click();
   await expect(page).toHaveURL('/app/inbox');
   await expect(button(page, 'Track')).toBeHidden();
 });
@@ -39,7 +36,7 @@ test("the browser's Back and Forward walk through tabs and screens", async ({ se
   const page = await openAs(clerk);
   await openDocument(page, letter.refNo);
   for (const name of ['Register', 'Settings']) {
-    await destination(page, name).click();
+    await tab(page, name).click();
     await expect(page).toHaveURL(`/app/${name.toLowerCase()}`);
   }
 
@@ -48,7 +45,7 @@ test("the browser's Back and Forward walk through tabs and screens", async ({ se
   await page.goBack();
   await expect(heading(page, letter.refNo)).toBeVisible();
   await page.goForward();
-  await expect(destination(page, 'Register')).toHaveAttribute('aria-selected', 'true');
+  await expect(tab(page, 'Register')).toHaveAttribute('aria-selected', 'true');
 });
 
 test('turning the tablet keeps an open form with its text', async ({ server, openAs }) => {

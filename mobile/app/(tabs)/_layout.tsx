@@ -14,7 +14,11 @@ export default function TabsLayout(): ReactElement {
   return (
     <MembersOnly>
       <BesideNavigation>
-        <ScreenTabs barAt={wide ? 'left' : 'bottom'} renderBar={(props) => <MainNavigation {...props} />} />
+        <ScreenTabs
+          backBehavior="history"
+          barAt={wide ? 'left' : 'bottom'}
+          renderBar={(props) => <MainNavigation {...props} />}
+        />
       </BesideNavigation>
       <PushHost />
     </MembersOnly>

@@ -9,6 +9,7 @@ export interface StackProps {
 export type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
 export interface TabsProps {
+  backBehavior: 'history';
   barAt: 'left' | 'bottom';
   renderBar(props: TabBarProps): ReactElement;
 }

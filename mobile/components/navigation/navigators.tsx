@@ -7,9 +7,9 @@ export const ScreenStack = ({ still }: StackProps): ReactElement => (
   <Stack screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }} />
 );
 
-export const ScreenTabs = ({ barAt, renderBar }: TabsProps): ReactElement => (
+export const ScreenTabs = ({ backBehavior, barAt, renderBar }: TabsProps): ReactElement => (
   <Tabs
-    backBehavior="history"
+    backBehavior={backBehavior}
     tabBar={renderBar}
     screenOptions={{ headerShown: false, tabBarPosition: barAt }}
   />

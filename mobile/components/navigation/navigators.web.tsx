@@ -66,7 +66,7 @@ function TabScreens({ barAt, renderBar }: TabsProps): ReactElement {
 }
 
 export const ScreenTabs = (props: TabsProps): ReactElement => (
-  <Navigator router={TabRouter} routerOptions={{ backBehavior: 'history' }}>
+  <Navigator router={TabRouter} routerOptions={{ backBehavior: props.backBehavior }}>
     <TabScreens {...props} />
   </Navigator>
 );

@@ -127,10 +127,14 @@ export function LongList<Row extends { id: string }>({
   );
 }
 
-const column = { display: 'flex', flexDirection: 'column' } as const;
-
 const { scrolling } = StyleSheet.create({
-  scrolling: webStyle({ ...column, overflowX: 'hidden', overflowY: 'auto', willChange: 'scroll-position' }),
+  scrolling: webStyle({
+    display: 'flex',
+    flexDirection: 'column',
+    overflowX: 'hidden',
+    overflowY: 'auto',
+    willChange: 'scroll-position',
+  }),
 });
 
 const styles = {
