@@ -6,7 +6,8 @@ export const LONGEST_TITLE = `${'Đề nghị '.repeat(12)}cấp ${'W'.repeat(10
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) });
 
-export const ROW = '[role=button][aria-current]';
+/** The rows of the tab in view. */
+export const ROW = '[role=button][aria-current]:not([aria-hidden] *)';
 
 /** A document's row in the Inbox. */
 export const row = (page: Page, refNo: string) => button(page, new RegExp(`^(Unread )?${refNo}`));

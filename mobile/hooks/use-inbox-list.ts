@@ -24,16 +24,25 @@ export type InboxItem = DocumentRow | TaskRow;
 
 export const isTask = (row: InboxItem): row is TaskRow => 'assigneeId' in row;
 
-function lackingFrom(tab: InboxTab, filters: InboxFilters, sentIsCut: boolean): Lacking {
+function lackingFrom(filters: InboxFilters, sentIsCut: boolean): Lacking {
   if (coversEverything(filters)) return 'any';
-  if (tab !== 'sent' || !sentIsCut) return 'nothing';
+  if (!sentIsCut) return 'nothing';
   return filters.priority || filters.overdue ? 'any' : 'older';
+}
+
+interface Showing {
+  openId?: string;
+  hidden?: boolean;
 }
 
 /** The device's rows at once, in the server's order, with the server's own merged in when there are any. */
 export function useInboxList(tab: 'tasks', filters: InboxFilters): InboxList<TaskRow>;
-export function useInboxList(tab: InboxTab, filters: InboxFilters, openId?: string): InboxList<InboxItem>;
-export function useInboxList(tab: InboxTab, filters: InboxFilters, openId?: string): InboxList<InboxItem> {
+export function useInboxList(tab: InboxTab, filters: InboxFilters, showing: Showing): InboxList<InboxItem>;
+export function useInboxList(
+  tab: InboxTab,
+  filters: InboxFilters,
+  { openId, hidden = false }: Showing = {},
+): InboxList<InboxItem> {
   const { state, priority, overdue, q } = filters;
   const { id: userId } = useMe();
   const today = useToday();
@@ -42,21 +51,20 @@ export function useInboxList(tab: InboxTab, filters: InboxFilters, openId?: stri
   const opening = useCache((cache) => cache.opening);
   const staying = opening && openId;
   const documents = useMemo(() => {
-    const stored = orderedDocuments(entries);
+    const stored = tab === 'tasks' ? [] : orderedDocuments(entries);
     const marked = withReads(stored, reads);
     // A read mark can move a row past the front's last one, where its neighbours are not known yet.
     const last = opening && stored.at(-1);
     return last ? marked.filter((row) => row.id === staying || byDocumentOrder(row, last) <= 0) : marked;
-  }, [entries, reads, opening, staying]);
-  const tasks = useMemo(() => tasksIn(entries), [entries]);
+  }, [tab, entries, reads, opening, staying]);
+  const tasks = useMemo(() => (tab === 'tasks' ? tasksIn(entries) : []), [tab, entries]);
   const sentIsCut = useMemo(
-    () => documents.filter((row) => row.sentAt).length >= workingSet.sent,
-    [documents],
+    () => tab === 'sent' && documents.filter((row) => row.sentAt).length >= workingSet.sent,
+    [tab, documents],
   );
-  const { extra, describe } = useServerPart<InboxItem>(tab, filters, lackingFrom(tab, filters, sentIsCut));
+  const { extra, describe } = useServerPart<InboxItem>(tab, filters, lackingFrom(filters, sentIsCut), hidden);
   const rows = useMemo(() => {
     const wanted = { state, priority, overdue, q };
-    // Until the server answers for this tab, its rows are still those of the one before.
     if (tab === 'tasks') return listTasks([...tasks, ...extra.filter(isTask)], userId, wanted, today);
     const found = extra.filter((row): row is DocumentRow => !isTask(row));
     return listDocuments(documents.concat(withReads(found, reads)), tab, wanted, today);

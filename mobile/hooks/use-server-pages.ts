@@ -9,6 +9,8 @@ interface Request {
   path: string;
   params: object;
   enabled: boolean;
+  /** A list that is out of view keeps its rows, and asks for nothing. */
+  hidden?: boolean;
   /** Whether the device has this row anyway. */
   isLocal(id: string): boolean;
 }
@@ -27,6 +29,7 @@ export function useServerPages<Row extends { id: string }>({
   path,
   params,
   enabled,
+  hidden,
   isLocal,
 }: Request): ServerPages<Row> {
   const wanted = JSON.stringify(params);
@@ -45,6 +48,7 @@ export function useServerPages<Row extends { id: string }>({
         getNextPageParam: (page) => page.next ?? undefined,
         placeholderData: keepPreviousData,
         enabled: settled,
+        subscribed: !hidden,
       },
       remote,
     );

@@ -27,17 +27,19 @@ export function useServerPart<Row extends { id: string }>(
   tab: InboxTab,
   { state, priority, overdue, q }: InboxFilters,
   lacking: Lacking,
+  hidden: boolean,
 ): ServerPart<Row> {
   const entries = useCache((cache) => cache.entries);
   const partial = useCache((cache) => cache.partial);
   const filling = useCache((cache) => cache.opening || cache.fresh !== null || cache.lastSyncAt === null);
   const reachable = useSync(({ online, failing }) => online && !(failing && filling));
-  const [endReachedOn, setEndReachedOn] = useState<InboxTab>();
+  const [endReached, setEndReached] = useState(false);
   const incomplete = partial || lacking !== 'nothing';
   const pages = useServerPages<Row>({
     path: '/inbox',
     params: { tab, state, priority, overdue: overdue || undefined, q: q?.trim(), limit: limits.pageMax },
-    enabled: partial || lacking === 'any' || (incomplete && endReachedOn === tab),
+    enabled: partial || lacking === 'any' || (incomplete && endReached),
+    hidden,
     isLocal: useCallback((id: string) => entries.has(id), [entries]),
   });
   return {
@@ -49,7 +51,7 @@ export function useServerPart<Row extends { id: string }>(
       loadingMore: pages.loadingMore,
       loadMore: () => {
         if (!incomplete) return;
-        setEndReachedOn(tab);
+        setEndReached(true);
         pages.loadMore();
       },
     }),

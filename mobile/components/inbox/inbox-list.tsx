@@ -9,8 +9,8 @@ import { phrase } from '@/lib/i18n/phrases';
 import { showTab, useInboxView } from '@/stores/inbox-store';
 import { useMe } from '@/stores/session-store';
 import { InboxFilterBar } from './inbox-filters';
-import { InboxRows } from './inbox-rows';
 import { RowOpener, useOpenRow } from './open-row';
+import { TabLists } from './tab-lists';
 
 function Tabs(): ReactElement {
   const tab = useInboxView((view) => view.tab);
@@ -56,7 +56,7 @@ export function InboxList(): ReactElement {
         <Tabs />
         <InboxFilterBar />
         <Divider />
-        <InboxRows />
+        <TabLists />
       </Screen>
     </RowOpener>
   );

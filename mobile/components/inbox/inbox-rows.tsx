@@ -1,5 +1,5 @@
 import { foldText, type InboxFilters, type InboxTab } from '@docflow/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { DeviceOnlyNote } from '@/components/sync/device-only-note';
@@ -7,7 +7,7 @@ import { Box, Button, EmptyState, Loader, LongList, type IconName } from '@/comp
 import { useInboxList } from '@/hooks/use-inbox-list';
 import { useOpenId } from '@/hooks/use-open-in-place';
 import { useTypedQuery } from '@/hooks/use-typed-query';
-import { clearFilters, useInboxView } from '@/stores/inbox-store';
+import { clearFilters, filtersOf, useInboxView } from '@/stores/inbox-store';
 import { syncNow } from '@/stores/sync-store';
 import { InboxRow, leastRowHeight } from './inbox-row';
 import { useOpenRowInPlace } from './use-open-row-in-place';
@@ -37,20 +37,29 @@ function NoRows({ tab, filters: { q, state, priority, overdue } }: OfTab): React
   return <EmptyState icon={icons[tab]} title={title} message={t(`inbox.empty.${tab}`)} />;
 }
 
-function useOfTab(): OfTab {
-  const tab = useInboxView((view) => view.tab);
-  const chosen = useInboxView(useShallow(({ filters: { q: _q, ...others } }) => others));
-  const q = useTypedQuery(useInboxView((view) => view.filters.q));
-  return { tab, filters: { ...chosen, q } };
+/** A filter that was set and taken off again is the same as none. */
+function useFilters(tab: InboxTab): InboxFilters {
+  const { q, ...chosen } = useInboxView(
+    useShallow((view) => {
+      const { state, priority, overdue = false, q = '' } = filtersOf(view, tab);
+      return { state, priority, overdue, q };
+    }),
+  );
+  return { ...chosen, q: useTypedQuery(q || undefined) };
 }
 
-export function InboxRows(): ReactElement {
-  const ofTab = useOfTab();
-  const { tab, filters } = ofTab;
+export const InboxRows = memo(function InboxRows({
+  tab,
+  hidden,
+}: {
+  tab: InboxTab;
+  hidden: boolean;
+}): ReactElement {
+  const filters = useFilters(tab);
   const openId = useOpenId();
-  const list = useInboxList(tab, filters, openId);
+  const list = useInboxList(tab, filters, { openId, hidden });
   const reader = useReader();
-  const listKey = JSON.stringify(ofTab);
+  const listKey = JSON.stringify(filters);
   const rows = useOpenRowInPlace(list.rows, tab === 'documents' ? openId : undefined, listKey);
   const footer = (
     <Box>
@@ -61,16 +70,15 @@ export function InboxRows(): ReactElement {
   return (
     <LongList
       rows={rows}
-      kind={tab}
       listKey={listKey}
       leastRowHeight={leastRowHeight(tab !== 'tasks')}
       renderRow={(row) => (
         <InboxRow row={row} reader={reader} inAddress={row.id === openId} sent={tab === 'sent'} />
       )}
-      empty={list.loading ? <Loader /> : <NoRows {...ofTab} />}
+      empty={list.loading ? <Loader /> : <NoRows tab={tab} filters={filters} />}
       footer={footer}
       onEndReached={list.loadMore}
       onRefresh={syncNow}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-// Documents and tasks share one kind of row, so that a change of tab only changes what the rows say.
+// What a row says of a document or a task.
 import type { DocumentRow, TaskRow } from '@docflow/domain';
 import type { Href } from 'expo-router';
 import { documentBadges } from '@/components/documents/badges';

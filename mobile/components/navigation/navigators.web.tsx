@@ -2,9 +2,7 @@
 import { Navigator, TabRouter, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box } from '@/components/ui';
-import { webStyle } from '@/lib/styles/css.web';
-import { pane } from '@/lib/styles/pane';
+import { Box, Deck, DeckCard } from '@/components/ui';
 import type { StackProps, TabBarProps, TabsProps } from './navigator-props';
 
 /** A screen keeps its state behind the others. With `lazy` it is built only when it is first shown. */
@@ -15,15 +13,15 @@ function Screens({ lazy }: { lazy?: boolean }): ReactElement {
   if (lazy && !visited.includes(shown)) setVisited([...visited, shown]);
   const built = state.routes.filter(({ key }) => !lazy || visited.includes(key));
   return (
-    <Box style={styles.frame}>
+    <Deck>
       <NavigationContent>
         {built.map(({ key }) => (
-          <Box key={key} style={[pane, key !== shown && styles.hidden]}>
+          <DeckCard key={key} shown={key === shown}>
             {descriptors[key]?.render()}
-          </Box>
+          </DeckCard>
         ))}
       </NavigationContent>
-    </Box>
+    </Deck>
   );
 }
 
@@ -72,8 +70,6 @@ export const ScreenTabs = (props: TabsProps): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, position: 'relative' },
+  frame: { flex: 1 },
   across: { flexDirection: 'row' },
-  // Under `display: none` a list would measure zero, and lose its place.
-  hidden: webStyle({ visibility: 'hidden', contentVisibility: 'hidden' }),
 });

@@ -8,7 +8,6 @@ const idOf = ({ id }: { id: string }): string => id;
 /** Thousands of rows of any height, of which only those near the view are drawn. */
 export function LongList<Row extends { id: string }>({
   rows,
-  kind,
   listKey,
   renderRow,
   empty,
@@ -24,7 +23,6 @@ export function LongList<Row extends { id: string }>({
   return (
     <FlatList
       ref={scroller}
-      key={kind}
       data={rows}
       keyExtractor={idOf}
       renderItem={({ item }) => renderRow(item)}

@@ -1,4 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-/** Fills its parent, whatever is in it. */
-export const { pane } = StyleSheet.create({ pane: { flex: 1 } });
+/** A pane fills its parent, whatever is in it. */
+export const { pane, hiddenPane } = StyleSheet.create({
+  pane: { flex: 1 },
+  // Under `display: none` a list would measure zero, and lose its place.
+  hiddenPane: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+});
