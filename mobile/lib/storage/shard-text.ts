@@ -7,41 +7,56 @@ import { parseStored } from './layout';
 
 type History = Pick<DocumentBundle, 'steps' | 'comments'>;
 
-// Remembered, since a change to one entry has all the others in its shard stored again.
-const texts = new WeakMap<Entry, string[]>();
-
-function split(entry: Entry): [listed: object, history: History | null] {
-  if (!('document' in entry.bundle)) return [entry, null];
-  const { steps, comments, ...bundle } = entry.bundle;
-  return [
-    { ...entry, bundle },
-    { steps, comments },
-  ];
+interface Parts {
+  /** The entry without its history. */
+  listed: object;
+  listedText?: string;
+  /** Its history. */
+  line: string;
 }
 
-function textsOf(entry: Entry): string[] {
-  const known = texts.get(entry) ?? split(entry).map((part) => compactJson(JSON.stringify(part)));
-  texts.set(entry, known);
-  return known;
+// Remembered, since a change to one entry has all the others in its shard stored again.
+const known = new WeakMap<Entry, Parts>();
+
+const textOf = (part: object | null): string => compactJson(JSON.stringify(part));
+
+function split(entry: Entry): Parts {
+  if (!('document' in entry.bundle)) return { listed: entry, line: textOf(null) };
+  const { steps, comments, ...bundle } = entry.bundle;
+  return { listed: { ...entry, bundle }, line: textOf({ steps, comments }) };
+}
+
+function partsOf(entry: Entry): Parts {
+  const parts = known.get(entry) ?? split(entry);
+  known.set(entry, parts);
+  return parts;
 }
 
 export function encodeShard(shard: Entry[]): string {
-  const parts = shard.map(textsOf);
-  return [...parts.map(([, history]) => history), `[${parts.map(([listed]) => listed).join()}]`].join('\n');
+  const all = shard.map(partsOf);
+  const list = all.map((parts) => (parts.listedText ??= textOf(parts.listed)));
+  return [...all.map(({ line }) => line), `[${list.join()}]`].join('\n');
 }
 
-function withHistory(listed: Omit<DocumentBundle, keyof History>, line: string): DocumentBundle {
+function withHistory(listed: Entry, line: string, onDamage: () => void): Entry {
   let parsed: History | undefined;
-  const history = (): History => (parsed ??= parseStored<History>(line) ?? { steps: [], comments: [] });
-  return {
+  const lost = (): History => {
+    onDamage();
+    return { steps: [], comments: [] };
+  };
+  const history = (): History => (parsed ??= parseStored<History>(line) ?? lost());
+  const bundle = {
     get steps() {
       return history().steps;
     },
     get comments() {
       return history().comments;
     },
-    ...listed,
+    ...(listed.bundle as Omit<DocumentBundle, keyof History>),
   };
+  const entry = { ...listed, bundle };
+  known.set(entry, { listed, line });
+  return entry;
 }
 
 /** The first release wrote the last line alone, with everything in it. */
@@ -53,14 +68,14 @@ const isEntry = (entry: Entry | null, history: string | undefined): boolean =>
   (Array.isArray(entry.bundle?.comments) || Boolean(entry.bundle && history?.endsWith(']}'))) &&
   Boolean(subjectOf(entry.bundle)?.id);
 
-/** Undefined when the shard is missing or damaged. */
-export function decodeShard(text: string | null | undefined): Entry[] | undefined {
+/** Undefined when the shard is missing or damaged. Damage inside a history shows only when that is read. */
+export function decodeShard(text: string | null | undefined, onDamage: () => void): Entry[] | undefined {
   const lines = text?.split('\n') ?? [];
   const shard = parseStored<Entry[]>(lines.pop());
   if (!Array.isArray(shard) || !shard.every((entry, at) => isEntry(entry, lines[at]))) return undefined;
   if (lines.length === 0) return shard;
   if (lines.length !== shard.length) return undefined;
   return shard.map((entry, at) =>
-    'document' in entry.bundle ? { ...entry, bundle: withHistory(entry.bundle, lines[at] as string) } : entry,
+    'document' in entry.bundle ? withHistory(entry, lines[at] as string, onDamage) : entry,
   );
 }

@@ -39,6 +39,7 @@ export class StoredCache {
   constructor(
     owner: string,
     private readonly ports: Ports,
+    private readonly onDamage: () => void,
   ) {
     this.prefix = prefixOf(owner, 'cache');
   }
@@ -46,7 +47,7 @@ export class StoredCache {
   /** Undefined unless the cache is a large one. */
   async loadFront(): Promise<Cache | undefined> {
     const { manifest, texts } = await this.read(['front']);
-    const front = decodeShard(texts[0]);
+    const front = decodeShard(texts[0], this.onDamage);
     if (!manifest || !front?.length) return undefined;
     return { ...manifest.state, cursor: null, entries: byId(front), opening: true };
   }
@@ -57,7 +58,7 @@ export class StoredCache {
     this.stamp = manifest.stamp;
     const front = texts.pop();
     const shards = texts.map((text, at) =>
-      text === null && !manifest.shards.includes(at) ? [] : decodeShard(text),
+      text === null && !manifest.shards.includes(at) ? [] : decodeShard(text, this.onDamage),
     );
     // The next save writes a shard from the first release again, in the form that opens faster.
     this.written = shards.map((shard, at) => (shard?.length && isInOnePiece(texts[at]) ? undefined : shard));

@@ -51,7 +51,7 @@ export class Account {
     const bare = createBareClient(ports.adapter);
     this.credentials = new Credentials(session, { ...ports, bare, signal: this.signal });
     this.queue = new Queue(this.owner, ports.storage, ports.tabs);
-    this.storedCache = new StoredCache(this.owner, ports);
+    this.storedCache = new StoredCache(this.owner, ports, () => void this.engine.refetch().catch(ignore));
     this.kept = new KeptValues(this.owner, ports.storage, stores.kept);
     this.engine = new Engine(this, around);
   }

@@ -55,6 +55,18 @@ test('damaged shards are fetched again, and the documents at the top never count
   expect(contentOf(app)).toEqual(await freshContent(office.manager));
 });
 
+test('a damaged history is fetched again once its document is read', async () => {
+  const disk = synced.copy();
+  const [key] = disk.keys('/cache/').filter((name) => /\d$/.test(name));
+  disk.write(key!, disk.values.get(key!)!.replace('"steps":[', '"steps":?'));
+  const app = await launch(disk);
+  await app.sync();
+  const right = await freshContent(office.manager);
+  expect(contentOf(app)).not.toEqual(right);
+  await app.sync();
+  expect(contentOf(app)).toEqual(right);
+});
+
 test('with a damaged front, the whole cache is read at once', async () => {
   const disk = synced.copy();
   disk.write(disk.keys('/cache/front')[0]!, '[{');

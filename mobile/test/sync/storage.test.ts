@@ -196,7 +196,8 @@ test('a cache from the first release opens whole with no signal, and is stored a
   const { disk } = tablet;
   await app.account.engine.finish();
   tablet.powerOff();
-  for (const key of shardKeys(disk)) disk.write(key, JSON.stringify(decodeShard(disk.values.get(key))));
+  for (const key of shardKeys(disk))
+    disk.write(key, JSON.stringify(decodeShard(disk.values.get(key), expect.unreachable)));
   tablet.network = noSignal;
 
   const later = await tablet.launch();
