@@ -1,24 +1,31 @@
 import type { Page } from '@playwright/test';
-import { comment, createOffice, draft } from '../server/test/support/office';
+import { comment, createOffice, draft, route, toUser } from '../server/test/support/office';
 import { button, field, heading } from './support/admin';
 import { PHONE } from './support/devices';
-import { leaveWhileScrolling, LONGEST_TITLE, openDocument, ROW, row, shown, tab } from './support/documents';
+import {
+  leaveWhileScrolling,
+  LONGEST_TITLE,
+  openDocument,
+  ROW,
+  row,
+  scroller,
+  shown,
+  tab,
+} from './support/documents';
 import { expect, test } from './support/fixtures';
 
 /** A clerk with drafts of two heights, in the Inbox's order. */
 async function fillInbox(url: string, count: number) {
-  const { clerk } = await createOffice(url);
+  const { clerk, manager } = await createOffice(url);
   for (let at = 0; at < count; at++) await draft(clerk, { title: at % 3 ? `Letter ${at}` : LONGEST_TITLE });
   const documents: any[] = await clerk.all('/inbox');
-  return { clerk, documents };
+  return { clerk, manager, documents };
 }
 
 /** The numbers of the rows in view after the next frame. Fails if they overlap or leave a gap. */
-function rowsInView(page: Page, scrollTo?: number) {
+async function rowsInView(page: Page, scrollTo?: number) {
   return page.evaluate(
-    async ([selector, top]) => {
-      let list = document.querySelector(selector) as HTMLElement;
-      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement as HTMLElement;
+    async ([list, selector, top]) => {
       if (top !== undefined) list.scrollTo(0, top);
       await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
       const view = list.getBoundingClientRect();
@@ -37,8 +44,15 @@ function rowsInView(page: Page, scrollTo?: number) {
       if (covered < view.bottom - 1) throw new Error(`Blank from ${covered}`);
       return numbers;
     },
-    [ROW, scrollTo] as const,
+    [await scroller(page), ROW, scrollTo] as const,
   );
+}
+
+/** The rows above are measured as they come, which may move the list once more. */
+async function rowsAtRest(page: Page, scrollTo: number) {
+  await rowsInView(page, scrollTo);
+  await page.waitForTimeout(500);
+  return rowsInView(page);
 }
 
 test('a long Inbox fills its view after a jump, and starts from the top for a search', async ({
@@ -68,9 +82,9 @@ test('a long scroll reuses its elements, and leaves them in order for the keyboa
   const order = documents.map(({ refNo }) => refNo).join();
   await openDocument(page, documents[0].refNo);
 
-  const elements = await page.evaluate(async (selector) => {
-    let list = document.querySelector(selector) as HTMLElement;
-    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement as HTMLElement;
+  const elements = await (
+    await scroller(page)
+  ).evaluate(async (list, selector) => {
     const seen = new Set<Element>();
     while (list.scrollTop < 9_000) {
       list.scrollBy(0, 130);
@@ -114,10 +128,7 @@ test('on a phone the Inbox is where it was left, after a document', async ({ ser
   const { clerk, documents } = await fillInbox(server.url, 40);
   const page = await openAs(clerk, { viewport: PHONE });
   await expect(row(page, documents[0].refNo)).toBeVisible();
-  await rowsInView(page, 2_500);
-  // The rows above are measured as they come, which may move the list once more.
-  await page.waitForTimeout(500);
-  const before = await rowsInView(page);
+  const before = await rowsAtRest(page, 2_500);
 
   await openDocument(page, before[1] as string);
   await button(page, 'Back').click();
@@ -136,6 +147,51 @@ test('an Inbox that is left in the middle of a scroll has its rows on return', a
 
   await expect(heading(page, 'Inbox')).toBeVisible();
   expect(await rowsInView(page)).not.toContain(documents[0].refNo);
+});
+
+test('a tab is where it was left, and has what changed while it was out of view', async ({
+  server,
+  openAs,
+}) => {
+  const { clerk, manager, documents } = await fillInbox(server.url, 40);
+  const page = await openAs(clerk);
+  await expect(row(page, documents[0].refNo)).toBeVisible();
+  const before = await rowsAtRest(page, 2_500);
+
+  const sent = await route(clerk, documents.at(-1), [toUser(manager)]);
+  await tab(page, 'Sent').click();
+  await expect(page.locator(ROW)).toHaveText([new RegExp(sent.refNo)]);
+  await expect(row(page, before[0] as string)).toHaveCount(0);
+  await tab(page, 'Documents').click();
+
+  expect(await rowsInView(page)).toEqual(before);
+});
+
+test('a search is asked of the server for the tab in view, and holds for the next tab', async ({
+  server,
+  openAs,
+}) => {
+  const { clerk, manager, documents } = await fillInbox(server.url, 40);
+  for (const each of documents.slice(0, 3)) await route(clerk, each, [toUser(manager)]);
+  const page = await openAs(clerk);
+  await expect(row(page, documents[3].refNo)).toBeVisible();
+  await rowsAtRest(page, 2_500);
+  const asked: (string | null)[] = [];
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/inbox') asked.push(searchParams.get('tab'));
+  });
+
+  await tab(page, 'Sent').click();
+  await page.getByRole('searchbox').fill('letter');
+  await expect(page.locator(ROW)).toHaveText([/Letter 37/, /Letter 38/]);
+  await page.waitForTimeout(1_000);
+  expect(asked).not.toContain('documents');
+
+  await tab(page, 'Documents').click();
+  const { items } = await clerk.get('/inbox?q=letter&limit=4');
+  expect((await rowsInView(page)).slice(0, 4)).toEqual(items.map(({ refNo }: any) => refNo));
+  await expect.poll(() => asked).toContain('documents');
 });
 
 test('of rows pressed in quick succession, the last one stays open', async ({ server, openAs }) => {

@@ -9,6 +9,14 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name: n
 /** The rows of the tab in view. */
 export const ROW = '[role=button][aria-current]:not([aria-hidden] *)';
 
+/** The element that scrolls them. */
+export const scroller = (page: Page) =>
+  page.evaluateHandle((selector) => {
+    let list = document.querySelector(selector) as HTMLElement;
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement as HTMLElement;
+    return list;
+  }, ROW);
+
 /** A document's row in the Inbox. */
 export const row = (page: Page, refNo: string) => button(page, new RegExp(`^(Unread )?${refNo}`));
 
