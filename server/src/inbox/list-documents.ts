@@ -1,12 +1,12 @@
 // A list is read in one of two ways: a few candidates are looked up and sorted, or an index is walked in order
 // until the page is full. Which is right depends on the user and the search, so it is chosen here, not by the planner.
-import { coversEverything, limits, type InboxFilters } from '@docflow/domain';
+import { coversEverything, limits, pendingStates, type InboxFilters } from '@docflow/domain';
 import { sql } from 'kysely';
 import type { Context } from '../api/endpoint';
 import { idsTable, type Statement } from '../db/statements';
 import { canRead, reaches } from '../documents/load';
 import { mayMatch } from './marks';
-import { idInRecencyRank, idInWatchedRank, isUnread } from './ranks';
+import { dueInRank, firstRankDue, idInRecencyRank, idInWatchedRank, isUnread } from './ranks';
 import { custodyOf, fromSent, isOverdue, listedRows } from './rows';
 import type { Matches } from './search';
 
@@ -57,11 +57,12 @@ function among(context: Context, listing: Listing, ids: Statement): Statement {
 }
 
 /**
- * An index's entries in order, from the cursor on, less those that their marks rule out. Lateral joins keep that
+ * An index's entries in order, from the cursor on, less those that the index alone rules out. Lateral joins keep that
  * order. Asked for it again, the planner may read every entry and sort them.
  */
-const walk = (listing: Listing, columns: Statement, entries: Statement): Statement =>
-  sql`(select ${columns} from ${entries} and rank > ${listing.after} and ${mayMatch(listing)} order by rank offset 0)`;
+const walk = (listing: Listing, columns: Statement, entries: Statement, mayBeOverdue: Statement): Statement =>
+  sql`(select ${columns} from ${entries} and rank > ${listing.after} and ${mayMatch(listing)}
+    and ${listing.overdue ? mayBeOverdue : sql`true`} order by rank offset 0)`;
 
 function walkWaiting(context: Context, listing: Listing): Statement {
   const { actor } = context;
@@ -69,6 +70,7 @@ function walkWaiting(context: Context, listing: Listing): Statement {
     listing,
     sql`${idInWatchedRank} as id, rank, sent_at`,
     sql`inbox where user_id = ${actor.id}`,
+    sql`${dueInRank} < ${context.today}`,
   );
   return firstOf(
     context,
@@ -86,6 +88,7 @@ function walkEverything(context: Context, listing: Listing): Statement {
     listing,
     sql`${idInWatchedRank} as id, rank`,
     sql`custodies where org_id = ${actor.orgId} ${inState}`,
+    sql`rank < ${firstRankDue(context.today)}`,
   );
   const others = passing(context, listing, listedRows(actor, readableOf(context, entries), sql`listed.rank`));
   return sql`with held as (${walkWaiting(context, listing)})
@@ -106,11 +109,18 @@ export async function waitingRows(context: Context, listing: Listing): Promise<S
   return walkEverything(context, listing);
 }
 
+/** The ids of the documents that are overdue for anyone: a custody's deadline is the earliest of its holders'. */
+const pastDue = ({ actor, today }: Context): Statement => sql`
+  select ${idInWatchedRank} from custodies
+  where org_id = ${actor.orgId} and state = any(${pendingStates}) and rank < ${firstRankDue(today)}`;
+
 export function sentRows(context: Context, listing: Listing): Statement {
   const { actor } = context;
+  // What was sent last is rarely overdue. `is true` keeps this one hashed set, and so the walk's order.
+  const late = sql`(${idInRecencyRank} in (${pastDue(context)})) is true`;
   const entries = listing.ids
     ? sql`(select * from (select id, ${fromSent(actor, 'rank')} as rank from ${idsTable(listing.ids)} listed offset 0) found
         where rank > ${listing.after} order by rank offset 0)`
-    : walk(listing, sql`${idInRecencyRank} as id, rank`, sql`sent where user_id = ${actor.id}`);
+    : walk(listing, sql`${idInRecencyRank} as id, rank`, sql`sent where user_id = ${actor.id}`, late);
   return firstOf(context, listing, listedRows(actor, entries, sql`listed.rank`));
 }

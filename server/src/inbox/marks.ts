@@ -25,8 +25,10 @@ function marksOf(traits: string[], folded: string): string {
   return `x${bytes.toString('hex')}`;
 }
 
+const isPending = (state: string): boolean => pendingStates.some((one) => one === state);
+
 export const documentMarks = (state: string, priority: string, searchText: string): string =>
-  marksOf([state, priority, ...(pendingStates.some((one) => one === state) ? ['pending'] : [])], searchText);
+  marksOf([state, priority, ...(isPending(state) ? ['pending'] : [])], searchText);
 
 export interface Sought {
   state?: string | undefined;
@@ -38,6 +40,7 @@ export interface Sought {
 
 /** On a row with `marks`: true for every document that is sought, and for few others. */
 export function mayMatch({ state, priority, overdue, needle }: Sought): Statement {
+  if (overdue && state && !isPending(state)) return sql`false`;
   const traits = [state, priority, overdue && 'pending'].filter((trait) => typeof trait === 'string');
   if (traits.length === 0 && !needle) return sql`true`;
   const wanted = marksOf(traits, needle);

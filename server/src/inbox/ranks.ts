@@ -9,9 +9,12 @@ const LAST_INSTANT = 10 ** 14 - 1;
 export const recencyRank = (at: string, documentId: string): string =>
   String(LAST_INSTANT - Date.parse(at)).padStart(14, '0') + documentId;
 
+/** Sorts after every custody that is due sooner, and before all others. */
+export const firstRankDue = (dueOn: string): string => `1${dueOn}`;
+
 /** Sorts as the Documents tab does: `0` when unread or else `1`, the deadline, then recency. */
 export const watchedRank = (dueOn: string | null, movedAt: string, documentId: string): string =>
-  `1${dueOn ?? NO_DEADLINE}${recencyRank(movedAt, documentId)}`;
+  firstRankDue(dueOn ?? NO_DEADLINE) + recencyRank(movedAt, documentId);
 
 export const idInRecencyRank: Statement = sql`substr(rank, 15)`;
 export const idInWatchedRank: Statement = sql`substr(rank, 26)`;

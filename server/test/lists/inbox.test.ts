@@ -16,6 +16,28 @@ import { useServer } from '../support/use-server';
 const server = useServer();
 const titles = (rows: { title: string }[]) => rows.map((row) => row.title);
 
+test("Sent's overdue filter goes by the earliest holder's deadline, or by the sender's own as a holder", async () => {
+  server.clock.set('2027-01-06T09:00:00Z');
+  const { clerk, manager } = await createOffice(server.url);
+  const send = async (title: string, deadline?: string, to = [toUser(manager)]) => {
+    server.clock.advance(1);
+    return route(clerk, await draft(clerk, { title }), to, { deadline });
+  };
+  await send('Late', '2027-01-07');
+  await send('Due today', '2027-01-08');
+  await send('No deadline');
+  await act(manager, await send('Finished', '2027-01-07'), 'complete');
+  await route(manager, await send('Back, and late'), [toUser(clerk)], { deadline: '2027-01-07' });
+  const shared = await send('Late for another', '2027-01-07', [toUser(manager), toUser(clerk)]);
+  await route(clerk, shared, [toUser(clerk)], { deadline: '2027-02-01' });
+
+  server.clock.set('2027-01-08T00:00:00Z');
+  await renew(clerk);
+  const overdue = async (more: string) => titles(await clerk.all(`/inbox?tab=sent&overdue=true&${more}`));
+  expect(await overdue('limit=1')).toEqual(['Back, and late', 'Late']);
+  expect(await overdue('state=completed')).toEqual([]);
+});
+
 test('Documents lists unread first, then by deadline, none last; a late document is overdue and can still move', async () => {
   server.clock.set('2027-01-06T09:00:00Z');
   const { clerk, manager } = await createOffice(server.url);
