@@ -30,7 +30,7 @@ function lackingFrom(filters: InboxFilters, sentIsCut: boolean): Lacking {
   return filters.priority || filters.overdue ? 'any' : 'older';
 }
 
-interface Showing {
+export interface Showing {
   openId?: string;
   hidden?: boolean;
 }

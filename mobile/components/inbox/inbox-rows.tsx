@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { DeviceOnlyNote } from '@/components/sync/device-only-note';
 import { Box, Button, EmptyState, Loader, LongList, type IconName } from '@/components/ui';
-import { useInboxList } from '@/hooks/use-inbox-list';
-import { useOpenId } from '@/hooks/use-open-in-place';
+import { useInboxList, type Showing } from '@/hooks/use-inbox-list';
 import { useTypedQuery } from '@/hooks/use-typed-query';
 import { clearFilters, filtersOf, useInboxView } from '@/stores/inbox-store';
 import { syncNow } from '@/stores/sync-store';
@@ -50,13 +49,10 @@ function useFilters(tab: InboxTab): InboxFilters {
 
 export const InboxRows = memo(function InboxRows({
   tab,
+  openId,
   hidden,
-}: {
-  tab: InboxTab;
-  hidden: boolean;
-}): ReactElement {
+}: { tab: InboxTab } & Showing): ReactElement {
   const filters = useFilters(tab);
-  const openId = useOpenId();
   const list = useInboxList(tab, filters, { openId, hidden });
   const reader = useReader();
   const listKey = JSON.stringify(filters);
