@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Card, Column, Row, ShowMore, Text } from '@/components/ui';
+import { Box, Card, Column, Row, ShowMore, Text } from '@/components/ui';
 import { size, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { phrase } from '@/lib/i18n/phrases';
 
 export interface Bar {
   key: string;
@@ -26,24 +26,23 @@ const LEAST_PERCENT = 2;
 const FIRST_BARS = 8;
 
 function BarRow({ bar: { label, count, color }, most }: { bar: Bar; most: number }): ReactElement {
-  const { t } = useTranslation('dashboard');
   const { colors } = useTheme();
   const shape = { height: size.dot, rx: size.dot / 2 };
   const percent = Math.max(LEAST_PERCENT, (100 * count) / most);
   return (
-    <Column gap="xs" role="listitem" accessible aria-label={t('bar', { label, count })}>
+    <Column gap="xs" role="listitem" accessible aria-label={phrase('dashboard:bar', { label, count })}>
       <Row justify="space-between" align="flex-end">
         <Text variant="small" style={styles.label}>
           {label}
         </Text>
         <Text variant="label">{count}</Text>
       </Row>
-      <View aria-hidden>
+      <Box aria-hidden>
         <Svg width="100%" height={size.dot}>
           <Rect {...shape} width="100%" fill={colors.neutralSoft} />
           {count > 0 && <Rect {...shape} width={`${percent}%`} fill={colors[color]} />}
         </Svg>
-      </View>
+      </Box>
     </Column>
   );
 }
@@ -54,12 +53,12 @@ export function BarChart({ title, empty, bars }: BarChartProps): ReactElement {
   const most = bars.reduce((largest, { count }) => Math.max(largest, count), 0);
   return (
     <Card role="region" aria-label={title} style={styles.card}>
-      <View>
+      <Box>
         <Text variant="label" color="textMuted" heading={2}>
           {title}
         </Text>
         <Text variant="display">{total}</Text>
-      </View>
+      </Box>
       {total === 0 ? (
         <Text variant="small" color="textMuted">
           {empty}

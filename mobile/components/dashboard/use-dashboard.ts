@@ -1,9 +1,10 @@
 import type { Dashboard } from '@docflow/domain';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useKeptValue } from '@/hooks/use-kept-value';
 import { api } from '@/lib/api/client';
+import { atPaths, queryClient } from '@/lib/query-client';
 import { device } from '@/lib/sync/device';
 import { ignore } from '@/lib/sync/timing';
 
@@ -22,8 +23,9 @@ interface LiveDashboard {
 /** Most of what is counted never syncs to this user, so the numbers are also asked for on a timer. */
 const REFRESH_MS = 60_000;
 
+const refresh = (): Promise<void> => queryClient.invalidateQueries(atPaths(/^\/(dashboard|tasks)/));
+
 export function useDashboard(): LiveDashboard {
-  const client = useQueryClient();
   const [kept, keep] = useKeptValue<Reading>('dashboard');
   const { data, error } = useQuery({
     queryKey: ['/dashboard'],
@@ -36,13 +38,6 @@ export function useDashboard(): LiveDashboard {
     if (data) keep(data).catch(ignore);
   }, [data, keep]);
 
-  const refresh = useCallback(
-    () =>
-      client.invalidateQueries({
-        predicate: ({ queryKey: [path] }) => /^\/(dashboard|tasks)/.test(String(path)),
-      }),
-    [client],
-  );
   useFocusEffect(
     useCallback(() => {
       const again = (): void => void refresh();
@@ -53,7 +48,7 @@ export function useDashboard(): LiveDashboard {
         clearInterval(timer);
         stopListening();
       };
-    }, [refresh]),
+    }, []),
   );
   return { reading: data ?? kept, error, refresh };
 }

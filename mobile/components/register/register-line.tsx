@@ -1,13 +1,12 @@
 import type { RegisterLine } from '@docflow/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { stateBadge } from '@/components/documents/badges';
-import { Badge, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { Badge, Box, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { formatDate } from '@/lib/format/dates';
+import { phrase } from '@/lib/i18n/phrases';
 
 type LineProps = { line: RegisterLine };
 
@@ -40,14 +39,15 @@ function Numbers({ line }: LineProps): ReactElement {
 }
 
 function Party({ line: { direction, party } }: LineProps): ReactElement {
-  const { t } = useTranslation(['timeline', 'documents']);
   const incoming = direction === 'incoming';
   return (
     <Row gap="xs" align="flex-start">
       <Icon name={incoming ? 'south-west' : 'north-east'} color={incoming ? 'info' : 'accent'} />
       <Column fill>
         <Text variant="small" color="textSecondary">
-          {party ? t(`register.${direction}`, { name: party }) : t(`documents:direction.${direction}`)}
+          {party
+            ? phrase(`timeline:register.${direction}`, { name: party })
+            : phrase(`documents:direction.${direction}`)}
         </Text>
       </Column>
     </Row>
@@ -55,10 +55,9 @@ function Party({ line: { direction, party } }: LineProps): ReactElement {
 }
 
 export function TableHead({ full }: { full: boolean }): ReactElement {
-  const { t } = useTranslation('timeline');
   const styles = useStyles();
   return (
-    <View role="row" style={[styles.row, styles.head]}>
+    <Box role="row" style={[styles.row, styles.head]}>
       {columnsOf(full).map((name) => (
         <Text
           key={name}
@@ -68,16 +67,15 @@ export function TableHead({ full }: { full: boolean }): ReactElement {
           color="textSecondary"
           style={{ flex: shares[name] }}
         >
-          {t(`register.column.${name}`)}
+          {phrase(`timeline:register.column.${name}`)}
         </Text>
       ))}
-      <View style={styles.end} />
-    </View>
+      <Box style={styles.end} />
+    </Box>
   );
 }
 
 export function TableLine({ line, full }: LineProps & { full: boolean }): ReactElement {
-  const { t } = useTranslation('timeline');
   const styles = useStyles();
   const date = formatDate(line.date);
   const cells: Record<ColumnName, ReactElement> = {
@@ -91,7 +89,7 @@ export function TableLine({ line, full }: LineProps & { full: boolean }): ReactE
     title: (
       <>
         <Text variant="small">{line.title}</Text>
-        <Quiet text={line.senderRef && t('register.senderRef', { ref: line.senderRef })} />
+        <Quiet text={line.senderRef && phrase('timeline:register.senderRef', { ref: line.senderRef })} />
       </>
     ),
     party: <Party line={line} />,
@@ -110,17 +108,17 @@ export function TableLine({ line, full }: LineProps & { full: boolean }): ReactE
           {cells[name]}
         </Column>
       ))}
-      <View role="cell" style={styles.end}>
+      <Box role="cell" style={styles.end}>
         {line.readable ? (
           <IconButton
             icon="chevron-right"
-            label={t('register.open', { refNo: line.refNo })}
+            label={phrase('timeline:register.open', { refNo: line.refNo })}
             onPress={() => open(line)}
           />
         ) : (
           <Locked />
         )}
-      </View>
+      </Box>
     </>
   );
   // The whole row takes a tap; the keyboard and screen readers use the button at its end.
@@ -129,23 +127,21 @@ export function TableLine({ line, full }: LineProps & { full: boolean }): ReactE
       {content}
     </Touchable>
   ) : (
-    <View role="row" style={styles.row}>
+    <Box role="row" style={styles.row}>
       {content}
-    </View>
+    </Box>
   );
 }
 
 function Locked(): ReactElement {
-  const { t } = useTranslation('timeline');
   return (
-    <View accessible role="img" aria-label={t('register.locked')}>
+    <Box accessible role="img" aria-label={phrase('timeline:register.locked')}>
       <Icon name="lock-outline" />
-    </View>
+    </Box>
   );
 }
 
 export function PhoneLine({ line }: LineProps): ReactElement {
-  const { t } = useTranslation(['timeline', 'documents']);
   const styles = useStyles();
   const content = (
     <>
@@ -161,7 +157,7 @@ export function PhoneLine({ line }: LineProps): ReactElement {
         <Row>
           <Badge {...stateBadge(line.state)} />
           <Column fill>
-            <Quiet text={t('documents:people.with', { names: line.location })} />
+            <Quiet text={phrase('documents:people.with', { names: line.location })} />
           </Column>
         </Row>
       </Column>
@@ -173,7 +169,7 @@ export function PhoneLine({ line }: LineProps): ReactElement {
       {content}
     </Touchable>
   ) : (
-    <View style={styles.card}>{content}</View>
+    <Box style={styles.card}>{content}</Box>
   );
 }
 

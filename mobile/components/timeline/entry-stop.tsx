@@ -1,8 +1,8 @@
 import type { TimelineEntry } from '@docflow/domain';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Divider, Row } from '@/components/ui';
 import { formatTime } from '@/lib/format/dates';
+import { phrase } from '@/lib/i18n/phrases';
 import {
   bylineOf,
   crossesOver,
@@ -28,7 +28,6 @@ interface EntryStopProps {
 }
 
 export function EntryStop({ entry, place, clock, onShowRecipients }: EntryStopProps): ReactElement {
-  const { t } = useTranslation('timeline');
   const { lead, legs } = entry;
   const summed = legs.length > MOST_LISTED;
   const recallable = legs.some(({ step }) => step.recallable);
@@ -41,7 +40,11 @@ export function EntryStop({ entry, place, clock, onShowRecipients }: EntryStopPr
         <RecallButton steps={[lead]} />
       ) : (
         <Button
-          label={summed ? t('step.showAll', { count: legs.length }) : t('recall.choose')}
+          label={
+            summed
+              ? phrase('timeline:step.showAll', { count: legs.length })
+              : phrase('timeline:recall.choose')
+          }
           icon={summed ? 'list' : 'settings-backup-restore'}
           variant="secondary"
           compact
@@ -58,7 +61,7 @@ export function EntryStop({ entry, place, clock, onShowRecipients }: EntryStopPr
       byline={[bylineOf(lead), due].filter(Boolean).join(' · ')}
       time={formatTime(lead.at, clock.zone)}
       sentence={sentenceOf(entry, clock)}
-      frame={crossesOver(entry) && lead.action !== 'recall' ? t('step.handOff') : undefined}
+      frame={crossesOver(entry) && lead.action !== 'recall' ? phrase('timeline:step.handOff') : undefined}
       struck={legs.every(({ step }) => step.recalled)}
       buttons={buttons}
     >

@@ -1,10 +1,10 @@
 import { addDays } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PendingMark } from '@/components/sync/pending-mark';
 import { useActionName } from '@/components/sync/use-action-name';
 import { useToday } from '@/hooks/use-today';
 import { formatDate, formatDateTime, formatTime } from '@/lib/format/dates';
+import { phrase } from '@/lib/i18n/phrases';
 import type { TimelineRow } from '@/lib/timeline/rows';
 import type { Clock } from '@/lib/timeline/wording';
 import { EntryStop } from './entry-stop';
@@ -19,14 +19,13 @@ interface HistoryRowProps {
 }
 
 export function HistoryRow({ row, first, refNo, clock, onShowRecipients }: HistoryRowProps): ReactElement {
-  const { t } = useTranslation('timeline');
   const today = useToday();
   const actionName = useActionName();
   const { event, opens, last, latest } = row;
   const dayNames: Record<string, string> = {
-    pending: t('history.waiting'),
-    [today]: t('history.today'),
-    [addDays(today, -1)]: t('history.yesterday'),
+    pending: phrase('timeline:history.waiting'),
+    [today]: phrase('timeline:history.today'),
+    [addDays(today, -1)]: phrase('timeline:history.yesterday'),
   };
   const place = { day: opens && (dayNames[opens] ?? formatDate(opens)), first, last, latest };
   if (event.type === 'entry')
@@ -35,15 +34,15 @@ export function HistoryRow({ row, first, refNo, clock, onShowRecipients }: Histo
   const shared = { place, time: formatTime(event.at, clock.zone) };
   const time = formatDateTime(event.at, clock.zone);
   if (event.type === 'created') {
-    const what = t('history.created', { refNo });
+    const what = phrase('timeline:history.created', { refNo });
     return (
       <Stop
         {...shared}
         icon="edit-note"
         tone="neutral"
         heading={what}
-        byline={latest ? t('history.notRouted') : undefined}
-        sentence={t('sentence.at', { what, time })}
+        byline={latest ? phrase('timeline:history.notRouted') : undefined}
+        sentence={phrase('timeline:sentence.at', { what, time })}
       />
     );
   }
@@ -54,7 +53,7 @@ export function HistoryRow({ row, first, refNo, clock, onShowRecipients }: Histo
       icon="cloud-upload"
       tone="warning"
       heading={action}
-      sentence={t('sentence.pending', { action, time })}
+      sentence={phrase('timeline:sentence.pending', { action, time })}
     >
       <Note text={event.action.text} />
       <PendingMark action={event.action} />

@@ -1,7 +1,7 @@
 import type { Leg } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Column, Icon, Row, Text, type IconName } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Box, Column, Icon, Row, Text, type IconName } from '@/components/ui';
 import { size, space, type ColorName } from '@/constants/theme';
 import { legFacts, type Clock } from '@/lib/timeline/wording';
 import { factIcons } from './looks';
@@ -48,7 +48,7 @@ export function LegDetails({ leg, clock, named }: LegDetailsProps): ReactElement
           <Text variant="label" style={styles.shrinks}>
             {step.toName}
           </Text>
-          <View>{progress && <ProgressBadge progress={progress} />}</View>
+          <Box>{progress && <ProgressBadge progress={progress} />}</Box>
         </Row>
       )}
       {metered && (
@@ -59,9 +59,9 @@ export function LegDetails({ leg, clock, named }: LegDetailsProps): ReactElement
       )}
       <Row wrap gap="md" style={{ rowGap: space.xs }}>
         {badge && (
-          <View>
+          <Box>
             <ProgressBadge progress={badge} />
-          </View>
+          </Box>
         )}
         {facts.map(({ kind, text }) => (
           <Fact

@@ -1,16 +1,15 @@
 import { countReceipts, forwardProgress, type Leg, type Progress } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, Column, Row, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Box, Column, Row, Text } from '@/components/ui';
 import { radius, size, space, type ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { phrase } from '@/lib/i18n/phrases';
 import { receiptsText } from '@/lib/timeline/wording';
 import { progressLooks } from './looks';
 
 export function ProgressBadge({ progress }: { progress: Progress }): ReactElement {
-  const { t } = useTranslation('timeline');
-  return <Badge label={t(`progress.${progress}`)} {...progressLooks[progress]} />;
+  return <Badge label={phrase(`timeline:progress.${progress}`)} {...progressLooks[progress]} />;
 }
 
 const fillOf = (progress: Progress): ColorName =>
@@ -19,11 +18,11 @@ const fillOf = (progress: Progress): ColorName =>
 function Bar({ parts }: { parts: { key: string; share: number; color: ColorName }[] }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.bar}>
+    <Box aria-hidden style={styles.bar}>
       {parts.map(({ key, share, color }) => (
-        <View key={key} style={[styles.part, { flex: share, backgroundColor: colors[color] }]} />
+        <Box key={key} style={[styles.part, { flex: share, backgroundColor: colors[color] }]} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Box, Icon, Text } from '@/components/ui';
 import { radius, size, space, type Tone } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -24,23 +23,23 @@ export function Stepper({ stages, tone, label }: StepperProps): ReactElement {
     backgroundColor: stage && (stage.reached ? colors[tone] : colors.border),
   });
   return (
-    <View accessible role="img" aria-label={label} style={styles.stepper}>
+    <Box accessible role="img" aria-label={label} style={styles.stepper}>
       {stages.map((stage, index) => {
         const current = stage.reached && !stages[index + 1]?.reached;
         return (
-          <View key={stage.label} style={styles.stage}>
-            <View style={styles.line}>
-              <View style={[styles.track, trackTo(index > 0 ? stage : undefined)]} />
-              <View
+          <Box key={stage.label} style={styles.stage}>
+            <Box style={styles.line}>
+              <Box style={[styles.track, trackTo(index > 0 ? stage : undefined)]} />
+              <Box
                 style={[
                   styles.station,
                   stage.reached && { backgroundColor: colors[tone], borderColor: colors[tone] },
                 ]}
               >
                 {stage.reached && <Icon name="check" size={size.iconSmall} color="surface" />}
-              </View>
-              <View style={[styles.track, trackTo(stages[index + 1])]} />
-            </View>
+              </Box>
+              <Box style={[styles.track, trackTo(stages[index + 1])]} />
+            </Box>
             <Text
               variant="tab"
               align="center"
@@ -49,10 +48,10 @@ export function Stepper({ stages, tone, label }: StepperProps): ReactElement {
             >
               {stage.label}
             </Text>
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

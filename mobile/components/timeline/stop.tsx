@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Column, Icon, Row, Text } from '@/components/ui';
+import { Box, Column, Icon, Row, Text } from '@/components/ui';
 import { radius, size, space } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 import type { Look } from './looks';
@@ -44,18 +43,18 @@ export function Stop({
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={styles.stop}>
+    <Box style={styles.stop}>
       {!!place.day && (
-        <View style={styles.row}>
-          <View style={styles.rail}>{!place.first && <View style={styles.line} />}</View>
+        <Box style={styles.row}>
+          <Box style={styles.rail}>{!place.first && <Box style={styles.line} />}</Box>
           <Text variant="caption" weight="bold" color="textMuted" heading={3} style={styles.day}>
             {place.day}
           </Text>
-        </View>
+        </Box>
       )}
-      <View style={styles.row}>
-        <View style={styles.rail}>
-          <View
+      <Box style={styles.row}>
+        <Box style={styles.rail}>
+          <Box
             style={[
               styles.node,
               !!frame && styles.square,
@@ -63,10 +62,10 @@ export function Stop({
             ]}
           >
             <Icon name={icon} size={size.icon} color={place.latest ? 'surface' : tone} />
-          </View>
-          {!place.last && <View style={styles.line} />}
-        </View>
-        <View style={[styles.body, !!frame && styles.frame, struck && styles.faded]}>
+          </Box>
+          {!place.last && <Box style={styles.line} />}
+        </Box>
+        <Box style={[styles.body, !!frame && styles.frame, struck && styles.faded]}>
           <Column accessible role="article" aria-label={sentence} gap="sm">
             {!!frame && (
               <Row gap="xs">
@@ -99,9 +98,9 @@ export function Stop({
             {children}
           </Column>
           {buttons}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { size, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { Box } from './bare';
 import { Icon, type IconName } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
@@ -56,7 +56,7 @@ export function ListRow({
       {content}
     </Touchable>
   ) : (
-    <View style={style}>{content}</View>
+    <Box style={style}>{content}</Box>
   );
 }
 

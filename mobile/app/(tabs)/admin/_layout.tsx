@@ -4,10 +4,13 @@ import type { ReactElement } from 'react';
 import { AdminMenu } from '@/components/admin/admin-menu';
 import { Allowed } from '@/components/navigation/allowed';
 import { SplitView } from '@/components/navigation/split-view';
-import { queryClient } from '@/lib/query-client';
+import { atPaths, queryClient } from '@/lib/query-client';
+
+/** The Dashboard and the Register reload theirs when they are shown. */
+const RELOADED = /^\/(?!dashboard|tasks|register)/;
 
 // A tab stays mounted, so coming back to it would show what it showed last.
-const reload = (): void => void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+const reload = (): void => void queryClient.invalidateQueries(atPaths(RELOADED), { cancelRefetch: false });
 
 export default function AdminLayout(): ReactElement {
   useFocusEffect(reload);
