@@ -153,7 +153,9 @@ export class Account {
   }
 
   private async writeCache(cache: Cache): Promise<void> {
-    const unsaved = await this.storedCache.save(cache).catch(async () => {
+    // Stored with no cursor, a fresh sync is still owed after a restart.
+    const cursor = this.engine.startAfresh ? null : cache.cursor;
+    const unsaved = await this.storedCache.save({ ...cache, cursor }).catch(async () => {
       await this.storedCache.clear();
       return cache.entries.size;
     });

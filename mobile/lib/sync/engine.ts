@@ -16,11 +16,12 @@ interface Round {
 
 /** Replays the queue and pulls the changes, in one request a round, and tries again until that works. */
 export class Engine {
+  /** A fresh sync is owed. */
+  startAfresh = false;
   private failures = 0;
   private timeouts = 0;
   private nextTry: AbortController | undefined;
   private batchCharacters = MAX_BATCH_CHARACTERS;
-  private startAfresh = false;
   private listeners: Promise<unknown> = Promise.resolve();
 
   constructor(

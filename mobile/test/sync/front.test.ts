@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import type { Disk } from './support/disk';
 import { contentOf, freshContent } from './support/fresh-sync';
-import { noSignal } from './support/network';
+import { noSignal, sound } from './support/network';
 import { many } from './support/offices';
 import { newTablet, setting } from './support/setting';
 import { Tablet } from './support/tablet';
@@ -55,16 +55,32 @@ test('damaged shards are fetched again, and the documents at the top never count
   expect(contentOf(app)).toEqual(await freshContent(office.manager));
 });
 
-test('a damaged history is fetched again once its document is read', async () => {
+function withDamagedHistories() {
   const disk = synced.copy();
-  const [key] = disk.keys('/cache/').filter((name) => /\d$/.test(name));
-  disk.write(key!, disk.values.get(key!)!.replace('"steps":[', '"steps":?'));
-  const app = await launch(disk);
+  for (const key of disk.keys('/cache/'))
+    disk.write(key, disk.values.get(key)!.replaceAll('"steps":[', '"steps":?'));
+  return disk;
+}
+
+test('a damaged history is fetched again once its document is read', async () => {
+  const app = await launch(withDamagedHistories());
+  expect([...app.cache.entries.values()][0]!.bundle).toMatchObject({ steps: [] });
   await app.sync();
-  const right = await freshContent(office.manager);
-  expect(contentOf(app)).not.toEqual(right);
-  await app.sync();
-  expect(contentOf(app)).toEqual(right);
+  expect(contentOf(app)).toEqual(await freshContent(office.manager));
+});
+
+test('a damaged history that has taken a new comment is still fetched again after a restart', async () => {
+  const app = await launch(withDamagedHistories());
+  const [parentId] = await topOfInbox();
+  await office.manager.post('/comments', { parentType: 'document', parentId, text: 'Noted' });
+  app.tablet.network = (call, send) => (JSON.parse(call.data).cursor ? send() : noSignal(call, send));
+  await app.account.engine.syncQuietly();
+  await app.account.engine.finish();
+
+  const later = await app.tablet.restart();
+  later.tablet.network = sound;
+  await later.sync();
+  expect(contentOf(later)).toEqual(await freshContent(office.manager));
 });
 
 test('with a damaged front, the whole cache is read at once', async () => {
