@@ -2,7 +2,7 @@ import type { Page } from '@docflow/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { api } from '@/lib/api/client';
-import { remote } from '@/lib/sync/remote';
+import { PAGES, remote } from '@/lib/sync/remote';
 import { useSettled } from './use-settled';
 
 interface Request {
@@ -36,10 +36,11 @@ export function useServerPages<Row extends { id: string }>({
   const asked = useSettled(wanted);
 
   const settled = enabled && asked === wanted;
+  const asks = settled && !hidden;
   const { data, isError, isFetching, isPlaceholderData, isFetchingNextPage, hasNextPage, fetchNextPage } =
     useInfiniteQuery(
       {
-        queryKey: ['pages', path, asked],
+        queryKey: [PAGES, path, asked],
         queryFn: async ({ pageParam, signal }) => {
           const query = { ...(JSON.parse(asked) as object), cursor: pageParam };
           return (await api.get<Page<Row>>(path, { params: query, signal })).data;
@@ -47,12 +48,11 @@ export function useServerPages<Row extends { id: string }>({
         initialPageParam: undefined as string | undefined,
         getNextPageParam: (page) => page.next ?? undefined,
         placeholderData: keepPreviousData,
-        enabled: settled,
-        subscribed: !hidden,
+        enabled: asks,
       },
       remote,
     );
-  const canLoad = settled && hasNextPage && !isFetching;
+  const canLoad = asks && hasNextPage && !isFetching;
 
   // A page that adds no row leaves the list's end where it is, so nothing else would ask for the next.
   const [seeking, setSeeking] = useState<string>();
