@@ -1,25 +1,10 @@
-import { inboxTabs } from '@docflow/domain';
 import type { ReactElement } from 'react';
-import { Deck, DeckCard } from '@/components/ui';
-import { useAfterFrame } from '@/hooks/use-after-frame';
 import { useOpenId } from '@/hooks/use-open-in-place';
-import { useCache } from '@/stores/cache-store';
 import { useInboxView } from '@/stores/inbox-store';
 import { InboxRows } from './inbox-rows';
 
-/** Once the start is over, each tab's list stands ready behind the one in view. */
+/** Only the list in view is built, since a tablet's keyboard would still reach the rows of a transparent one. */
 export function TabLists(): ReactElement {
-  const shown = useInboxView((view) => view.tab);
-  const openId = useOpenId();
-  const whole = useCache((cache) => !cache.opening);
-  const started = useAfterFrame(String(whole)) && whole;
-  return (
-    <Deck>
-      {(started ? inboxTabs : [shown]).map((tab) => (
-        <DeckCard key={tab} shown={tab === shown}>
-          <InboxRows tab={tab} {...(tab === shown ? { openId } : { hidden: true })} />
-        </DeckCard>
-      ))}
-    </Deck>
-  );
+  const tab = useInboxView((view) => view.tab);
+  return <InboxRows key={tab} tab={tab} openId={useOpenId()} />;
 }

@@ -2,7 +2,8 @@
 import { Navigator, TabRouter, useNavigation } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Deck, DeckCard } from '@/components/ui';
+import { Box } from '@/components/ui';
+import { Deck, DeckCard } from '@/components/ui/deck.web';
 import type { StackProps, TabBarProps, TabsProps } from './navigator-props';
 
 /** A screen keeps its state behind the others. With `lazy` it is built only when it is first shown. */

@@ -8,7 +8,6 @@ export { Card, Divider, RowGroup, Section } from './card';
 export { Chip, ChoiceChips, FilterChip, ToggleChip } from './chips';
 export { CheckboxRow, RadioRow, SwitchRow } from './choice-rows';
 export { DateField } from './date-field';
-export { Deck, DeckCard } from './deck';
 export { Field } from './field';
 export { FormChips, FormDate, FormError, FormSelect, FormText, SubmitButton } from './form-fields';
 export { Icon, type IconName } from './icon';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { hiddenPane, pane } from '@/lib/styles/pane';
+import { webStyle } from '@/lib/styles/css.web';
+import { pane } from '@/lib/styles/pane';
 import { Box } from './bare';
 
 /** Fills its parent with one of its cards. The others keep their state and their place in a scroll. */
@@ -9,13 +10,13 @@ export const Deck = ({ children }: { children: ReactNode }): ReactElement => (
 );
 
 export const DeckCard = ({ shown, children }: { shown: boolean; children: ReactNode }): ReactElement => (
-  <Box aria-hidden={!shown || undefined} style={[pane, styles.card, !shown && hiddenPane]}>
+  <Box aria-hidden={!shown || undefined} style={[pane, !shown && styles.hidden]}>
     {children}
   </Box>
 );
 
 const styles = StyleSheet.create({
   deck: { flex: 1, position: 'relative' },
-  // A phone gives a plain box no view of its own, and would move all its children to hide it.
-  card: { isolation: 'isolate' },
+  // Under `display: none` a list would measure zero, and lose its place.
+  hidden: webStyle({ visibility: 'hidden', contentVisibility: 'hidden' }),
 });
