@@ -3,6 +3,7 @@ import { startTestServer } from '../server/test/support/server';
 import { expectAccessible } from './support/accessibility';
 import { button, choose, dialog, field, heading, newPerson, shownLink } from './support/admin';
 import { PHONE } from './support/devices';
+import { shown } from './support/documents';
 import { expect, signIn, test } from './support/fixtures';
 
 const OFFLINE = "You're offline — try again when connected";
@@ -50,10 +51,10 @@ test('Acceptance 2: department and user setup', async ({ server, openAs, openDev
   await field(invitee, 'Password').fill(clerk.password);
   await expectAccessible(invitee);
   await button(invitee, 'Activate').click();
-  await expect(invitee.getByText('Nothing waiting for you')).toBeVisible();
+  await expect(shown(invitee, 'Nothing waiting for you')).toBeVisible();
 
   const signedIn = await openAs(clerk);
-  await expect(signedIn.getByText('Nothing waiting for you')).toBeVisible();
+  await expect(shown(signedIn, 'Nothing waiting for you')).toBeVisible();
   await expect(signedIn.getByRole('navigation').getByRole('tab')).toHaveText([
     /Inbox/,
     /Register/,
