@@ -2,7 +2,7 @@ import type { Page } from '@docflow/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { api } from '@/lib/api/client';
-import { PAGES, remote } from '@/lib/sync/remote';
+import { remote, useDrops } from '@/lib/sync/remote';
 import { useSettled } from './use-settled';
 
 interface Request {
@@ -37,22 +37,24 @@ export function useServerPages<Row extends { id: string }>({
 
   const settled = enabled && asked === wanted;
   const asks = settled && !hidden;
-  const { data, isError, isFetching, isPlaceholderData, isFetchingNextPage, hasNextPage, fetchNextPage } =
-    useInfiniteQuery(
-      {
-        queryKey: [PAGES, path, asked],
-        queryFn: async ({ pageParam, signal }) => {
-          const query = { ...(JSON.parse(asked) as object), cursor: pageParam };
-          return (await api.get<Page<Row>>(path, { params: query, signal })).data;
-        },
-        initialPageParam: undefined as string | undefined,
-        getNextPageParam: (page) => page.next ?? undefined,
-        placeholderData: keepPreviousData,
-        enabled: asks,
+  const list = useInfiniteQuery(
+    {
+      queryKey: ['pages', path, asked],
+      queryFn: async ({ pageParam, signal }) => {
+        const query = { ...(JSON.parse(asked) as object), cursor: pageParam };
+        const drops = useDrops.getState().count;
+        return { ...(await api.get<Page<Row>>(path, { params: query, signal })).data, drops };
       },
-      remote,
-    );
-  const canLoad = asks && hasNextPage && !isFetching;
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page) => page.next ?? undefined,
+      placeholderData: keepPreviousData,
+      enabled: asks,
+    },
+    remote,
+  );
+  const { data, isError, isFetching, isRefetchError, fetchNextPage, refetch } = list;
+  const canAsk = asks && !isFetching;
+  const canLoad = canAsk && list.hasNextPage && !isRefetchError;
 
   // A page that adds no row leaves the list's end where it is, so nothing else would ask for the next.
   const [seeking, setSeeking] = useState<string>();
@@ -63,15 +65,29 @@ export function useServerPages<Row extends { id: string }>({
     if (seekOn) void fetchNextPage();
   }, [seekOn, pageCount, fetchNextPage]);
 
-  const rows = useMemo(() => {
-    const all = enabled ? (data?.pages.flatMap((page) => page.items) ?? []) : [];
-    return [...new Map(all.filter(({ id }) => !isLocal(id)).map((row) => [row.id, row])).values()];
-  }, [enabled, data, isLocal]);
+  const droppedAt = useDrops(({ at }) => at);
+  const { rows, outdated } = useMemo(() => {
+    const pages = enabled && !isRefetchError ? (data?.pages ?? []) : [];
+    // What has left the device since a page was asked for may have been recalled.
+    const current = pages.map(({ items, drops }) =>
+      items.filter(({ id }) => (droppedAt.get(id) ?? 0) <= drops),
+    );
+    const lacking = current.flat().filter(({ id }) => !isLocal(id));
+    return {
+      rows: [...new Map(lacking.map((row) => [row.id, row])).values()],
+      outdated: pages.some(({ items }, at) => items.length !== current[at]?.length),
+    };
+  }, [enabled, isRefetchError, data, droppedAt, isLocal]);
+  const asksAgain = outdated && canAsk && !isError;
+  useEffect(() => {
+    if (asksAgain) void refetch();
+  }, [asksAgain, refetch]);
+
   return {
     rows,
-    waiting: enabled && (!settled || isPlaceholderData || (!data && !isError)),
+    waiting: enabled && (!settled || list.isPlaceholderData || ((!data || outdated) && !isError)),
     failed: enabled && isError,
-    loadingMore: isFetchingNextPage,
+    loadingMore: list.isFetchingNextPage,
     loadMore: () => {
       setSeeking(wanted);
       if (canLoad) void fetchNextPage();

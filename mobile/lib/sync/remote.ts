@@ -1,16 +1,13 @@
 // What the server gave beyond the synced set: search results, older pages, a document opened from them.
 // It is kept in memory only, since sync would not keep a stored copy current.
-import type { Page } from '@docflow/domain';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
+import { create } from 'zustand';
 import type { Bundle } from './cache';
 import { device } from './device';
 
 export const remote = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity } },
 });
-
-/** The start of a list's key. */
-export const PAGES = 'pages';
 
 export const bundleKey = (id: string): string[] => ['bundle', id];
 
@@ -22,17 +19,14 @@ device.events.on('synced', () => {
   void remote.invalidateQueries(undefined, { cancelRefetch: false });
 });
 
-// A list's stale copy would otherwise stand in for a recalled document, until the server answers again.
+/** How often documents or tasks have left the device, and at which count each one last did. */
+export const useDrops = create(() => ({ count: 0, at: new Map<string, number>() }));
+
 device.events.on('dropped', (ids) => {
-  const gone = new Set(ids);
-  remote.setQueriesData<InfiniteData<Page<{ id: string }>>>(
-    { queryKey: [PAGES] },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => !gone.has(id)) })),
-      },
-  );
+  useDrops.setState(({ count, at }) => ({
+    count: count + 1,
+    at: new Map([...at, ...ids.map((id) => [id, count + 1] as const)]),
+  }));
 });
 
 device.cache.subscribe(({ entries }, before) => {
