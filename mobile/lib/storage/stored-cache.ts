@@ -121,7 +121,7 @@ export class StoredCache {
       // Shards may run ahead of their cursor, but never lag behind it or belong to another fresh sync.
       const continues = stored.stamp === this.stamp && stored.state?.mark === state.mark;
       if (stored.stamp !== this.stamp) this.written = [];
-      if (stored.state?.cursor && !(continues && whole))
+      if (stored.state?.cursor && !(continues && whole && state.cursor))
         await this.writeManifest({ ...stored.state, cursor: null, partial: true }, []);
     }
     const parts = [...shards, whole ? frontOf(entries) : []];

@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
-import type { Disk } from './support/disk';
+import { Disk } from './support/disk';
 import { contentOf, freshContent } from './support/fresh-sync';
-import { noSignal, sound } from './support/network';
+import { noSignal } from './support/network';
 import { many } from './support/offices';
 import { newTablet, setting } from './support/setting';
 import { Tablet } from './support/tablet';
@@ -69,18 +69,32 @@ test('a damaged history is fetched again once its document is read', async () =>
   expect(contentOf(app)).toEqual(await freshContent(office.manager));
 });
 
-test('a damaged history that has taken a new comment is still fetched again after a restart', async () => {
-  const app = await launch(withDamagedHistories());
+test('a damaged history that has taken a new comment is still fetched again after a kill at any write', async () => {
+  const disk = withDamagedHistories();
+  const moments: Disk[] = [];
+  const write = disk.write.bind(disk);
+  disk.write = (key, value) => {
+    write(key, value);
+    moments.push(Object.assign(new Disk(), { secret: disk.secret, values: new Map(disk.values) }));
+  };
+  const app = await launch(disk);
   const [parentId] = await topOfInbox();
   await office.manager.post('/comments', { parentType: 'document', parentId, text: 'Noted' });
   app.tablet.network = (call, send) => (JSON.parse(call.data).cursor ? send() : noSignal(call, send));
   await app.account.engine.syncQuietly();
   await app.account.engine.finish();
 
-  const later = await app.tablet.restart();
-  later.tablet.network = sound;
-  await later.sync();
-  expect(contentOf(later)).toEqual(await freshContent(office.manager));
+  app.tablet.powerOff();
+
+  const fresh = await freshContent(office.manager);
+  expect(moments.length).toBeGreaterThan(1);
+  for (const moment of moments) {
+    const later = await launch(moment);
+    await later.sync();
+    expect(later.cache.entries.get(parentId)?.bundle).toMatchObject({ steps: [expect.anything()] });
+    expect(contentOf(later)).toEqual(fresh);
+    later.tablet.powerOff();
+  }
 });
 
 test('with a damaged front, the whole cache is read at once', async () => {
