@@ -243,6 +243,22 @@ test('the next document opens at its top, with its own address, comments and uns
   await expect(heading(page, first.refNo)).toBeVisible();
 });
 
+test('an Inbox that is left alone opens nothing, and marks nothing as read', async ({ server, openAs }) => {
+  const { clerk, manager } = await createOffice(server.url);
+  const letter = await route(clerk, await draft(clerk), [toUser(manager)]);
+  const page = await openAs(manager);
+  await expect(row(page, letter.refNo)).toBeVisible();
+
+  const drawn = page.waitForSelector('[aria-label=Summary], textarea, [role=article]', {
+    state: 'attached',
+    timeout: 2_500,
+  });
+
+  await expect(drawn).rejects.toThrow(/Timeout/);
+  expect((await manager.get('/inbox')).items).toMatchObject([{ id: letter.id, unread: true }]);
+  expect((await manager.get('/notifications')).unread).toBe(1);
+});
+
 test('a control shows that it is held down', async ({ server, openAs }) => {
   const { clerk, documents } = await fillInbox(server.url, 1);
   const page = await openAs(clerk);

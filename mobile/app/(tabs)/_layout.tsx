@@ -1,16 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { MembersOnly } from '@/components/navigation/gates';
 import { BesideNavigation, MainNavigation } from '@/components/navigation/main-navigation';
 import { ScreenTabs } from '@/components/navigation/navigators';
+import { Rehearsal } from '@/components/navigation/rehearsal';
 import { PushHost } from '@/components/notifications/push-host';
 import { useLayout } from '@/hooks/use-layout';
-import { warmUp } from '@/lib/launch/warm-up';
 
 export const unstable_settings = { anchor: '(inbox)' };
 
 export default function TabsLayout(): ReactElement {
   const { wide } = useLayout();
-  useEffect(() => warmUp(), []);
   return (
     <MembersOnly>
       <BesideNavigation>
@@ -21,6 +20,7 @@ export default function TabsLayout(): ReactElement {
         />
       </BesideNavigation>
       <PushHost />
+      <Rehearsal />
     </MembersOnly>
   );
 }
