@@ -6,6 +6,7 @@ import { button, heading } from './support/admin';
 import { openDocument, ROW, row, shown, tab } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { installed, loseSignal, offlineBanner } from './support/offline';
+import { rewriteStored } from './support/stored';
 
 const DOCUMENTS = 210;
 
@@ -22,18 +23,7 @@ const expectUnread = (page: Page, count: number) =>
 /** Waits until all is stored. With `spoil`, the stored top rows then get titles that cannot be drawn. */
 async function stored(opening: Promise<Page>, { spoil = false } = {}) {
   const page = await opening;
-  await page.evaluate(async (spoils) => {
-    const answer = (request: IDBRequest) =>
-      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await answer(indexedDB.open('docflow'));
-    const values = () => database.transaction('values', 'readwrite').objectStore('values');
-    let key;
-    while (!key) key = (await answer(values().getAllKeys())).find((name: string) => name.endsWith('/front'));
-    await navigator.locks.request('docflow/cache', async () => {
-      const front = await answer(values().get(key));
-      if (spoils) await answer(values().put(front.replace(/"title":"[^"]*"/g, '"title":{}'), key));
-    });
-  }, spoil);
+  await rewriteStored(page, /\/front$/, /"title":"[^"]*"/g, spoil ? '"title":{}' : '$&');
   return page;
 }
 

@@ -4,12 +4,12 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { LoadedDocument } from '@/components/documents/with-document';
 import { NotSentList } from '@/components/sync/not-sent-list';
 import { OfflineBanner } from '@/components/sync/offline-banner';
-import { Chip, Column, EmptyState, IconButton, Row, Screen, Text } from '@/components/ui';
+import { Banner, Chip, Column, EmptyState, IconButton, Row, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useWaiting } from '@/hooks/use-queue';
-import { timelineRows } from '@/lib/timeline/rows';
+import { isHistoryLost, timelineRows } from '@/lib/timeline/rows';
 import { useMe } from '@/stores/session-store';
 import { syncNow } from '@/stores/sync-store';
 import { HistoryRow } from './history-row';
@@ -65,6 +65,7 @@ export function TimelineScreen({ bundle }: LoadedDocument): ReactElement {
           onPress={() => setNewestFirst(!newestFirst)}
         />
       </Row>
+      {isHistoryLost(bundle) && <Banner tone="warning" message={t('history.lost')} />}
     </Column>
   );
   const foot = (

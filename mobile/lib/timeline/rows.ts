@@ -22,7 +22,12 @@ interface RowOptions {
   newestFirst: boolean;
 }
 
-export function timelineRows({ document, steps }: DocumentBundle, options: RowOptions): TimelineRow[] {
+/** Only a draft has no steps, unless they were damaged on the device. */
+export const isHistoryLost = ({ document, steps }: DocumentBundle): boolean =>
+  steps.length === 0 && document.state !== 'draft';
+
+export function timelineRows(bundle: DocumentBundle, options: RowOptions): TimelineRow[] {
+  const { document, steps } = bundle;
   const events: TimelineEvent[] = timelineEntries(steps).map((entry) => ({
     type: 'entry',
     key: entry.lead.id,
@@ -32,7 +37,7 @@ export function timelineRows({ document, steps }: DocumentBundle, options: RowOp
   // For a partner the story begins with the hand-off.
   if (document.orgId === options.orgId)
     events.unshift({ type: 'created', key: 'created', at: document.createdAt });
-  const latest = events.at(-1);
+  const latest = isHistoryLost(bundle) ? undefined : events.at(-1);
   for (const action of options.pending) {
     if (action.kind !== 'comment')
       events.push({ type: 'pending', key: action.key, at: action.madeAt, action });

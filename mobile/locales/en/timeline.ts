@@ -29,6 +29,7 @@ export const timeline = {
     waiting: 'Waiting to be sent',
     created: 'Created as {{refNo}}',
     notRouted: 'Each step will show here once it is routed.',
+    lost: 'This device could not read the steps. They will be fetched again when you are connected.',
     zone: 'Times are in your organization’s zone, {{zone}}.',
     privacy: 'Steps inside another organization stay private to it.',
   },
