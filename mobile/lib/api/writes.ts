@@ -47,7 +47,8 @@ export async function beforeWrite(account: Account, call: Call, newKey: () => st
 export async function afterCall(account: Account, call: Call, failure: ApiError | null): Promise<void> {
   if (isEngineCall(call) || failure?.code === 'cancelled') return;
   const answered = failure?.kind !== 'offline';
-  if (answered !== account.stores.status.getState().online) void account.engine.syncQuietly();
+  if (answered !== account.stores.status.getState().online)
+    void (answered ? account.engine.syncQuietly() : account.engine.checkSignal());
   if (!isWrite(call) || !answered || (failure?.status ?? 0) >= 500) return;
   await account.keep(keptName(call), undefined).catch(ignore);
   if (failure && failure.status !== 409 && failure.status !== 404) return;

@@ -7,6 +7,8 @@ import { isInconclusive, MAX_BATCH_CHARACTERS, nextBatch, outcomesOf } from './o
 import { withinBounds } from './relevance';
 import { backoff, childOf, coalesce, ignore } from './timing';
 
+const CHECK_PAUSE_MS = 10_000;
+
 interface Round {
   /** There is more to send or to fetch right away. */
   again: boolean;
@@ -37,6 +39,12 @@ export class Engine {
   syncQuietly(): Promise<void> {
     return this.sync().catch(ignore);
   }
+
+  /** For a call that got no answer. A sync that works has such a call made again, so the next check waits. */
+  readonly checkSignal = coalesce(async (): Promise<void> => {
+    await this.syncQuietly();
+    await this.account.clock.sleep(CHECK_PAUSE_MS, this.account.signal);
+  });
 
   /** Resolves after one round, so that a long first sync holds nobody up. */
   async pullOnce(): Promise<void> {
