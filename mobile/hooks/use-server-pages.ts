@@ -52,22 +52,23 @@ export function useServerPages<Row extends { id: string }>({
     },
     remote,
   );
-  const { data, isError, isFetching, isRefetchError, fetchNextPage, refetch } = list;
+  const { data, isError, isFetching, fetchNextPage, refetch } = list;
   const canAsk = asks && !isFetching;
-  const canLoad = canAsk && list.hasNextPage && !isRefetchError;
+  const canLoad = canAsk && list.hasNextPage;
 
-  // A page that adds no row leaves the list's end where it is, so nothing else would ask for the next.
-  const [seeking, setSeeking] = useState<string>();
-  const nothingNew = data?.pages.at(-1)?.items.every(({ id }) => isLocal(id));
-  const seekOn = seeking === wanted && canLoad && !isError && nothingNew;
+  // A page that failed or adds no row leaves the list's end where it is, so nothing else would ask for the next.
+  const [seeking, setSeeking] = useState<{ wanted: string; pageCount: number | undefined }>();
   const pageCount = data?.pages.length;
+  const nothingNew =
+    pageCount === seeking?.pageCount || data?.pages.at(-1)?.items.every(({ id }) => isLocal(id));
+  const seekOn = seeking?.wanted === wanted && canLoad && !isError && nothingNew;
   useEffect(() => {
     if (seekOn) void fetchNextPage();
   }, [seekOn, pageCount, fetchNextPage]);
 
   const droppedAt = useDrops(({ at }) => at);
   const { rows, outdated } = useMemo(() => {
-    const pages = enabled && !isRefetchError ? (data?.pages ?? []) : [];
+    const pages = enabled ? (data?.pages ?? []) : [];
     // What has left the device since a page was asked for may have been recalled.
     const current = pages.map(({ items, drops }) =>
       items.filter(({ id }) => (droppedAt.get(id) ?? 0) <= drops),
@@ -77,7 +78,7 @@ export function useServerPages<Row extends { id: string }>({
       rows: [...new Map(lacking.map((row) => [row.id, row])).values()],
       outdated: pages.some(({ items }, at) => items.length !== current[at]?.length),
     };
-  }, [enabled, isRefetchError, data, droppedAt, isLocal]);
+  }, [enabled, data, droppedAt, isLocal]);
   const asksAgain = outdated && canAsk && !isError;
   useEffect(() => {
     if (asksAgain) void refetch();
@@ -89,8 +90,8 @@ export function useServerPages<Row extends { id: string }>({
     failed: enabled && isError,
     loadingMore: list.isFetchingNextPage,
     loadMore: () => {
-      setSeeking(wanted);
-      if (canLoad) void fetchNextPage();
+      setSeeking({ wanted, pageCount });
+      if (canLoad && isError) void fetchNextPage();
     },
   };
 }

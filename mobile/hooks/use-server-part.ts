@@ -9,7 +9,9 @@ export interface InboxList<Row> {
   /** There is nothing to show yet, and an answer is on its way. */
   loading: boolean;
   /** The server may have more, but cannot be asked. */
-  deviceOnly: boolean;
+  cutOff: boolean;
+  /** Some rows are from an earlier answer of the server, and not on the device. */
+  hasServerRows: boolean;
   loadingMore: boolean;
   loadMore(): void;
 }
@@ -47,7 +49,8 @@ export function useServerPart<Row extends { id: string }>(
     describe: (rows) => ({
       rows,
       loading: rows.length === 0 && reachable && (filling || pages.waiting),
-      deviceOnly: pages.failed || (!reachable && (incomplete || filling)),
+      cutOff: pages.failed || (!reachable && (incomplete || filling)),
+      hasServerRows: pages.rows.length > 0,
       loadingMore: pages.loadingMore,
       loadMore: () => {
         if (!incomplete) return;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxRow } from '@/components/inbox/inbox-row';
 import { useReader } from '@/components/inbox/use-reader';
-import { DeviceOnlyNote } from '@/components/sync/device-only-note';
+import { CutOffNote } from '@/components/sync/cut-off-note';
 import { Button, Column, Divider, Loader, Section, Text } from '@/components/ui';
 import { useInboxList } from '@/hooks/use-inbox-list';
 import { usePagedList } from '@/hooks/use-paged-list';
@@ -43,7 +43,7 @@ export function OverseenTasks(): ReactElement {
           ))}
         </Column>
       )}
-      {offline && <DeviceOnlyNote />}
+      {offline && <CutOffNote hasServerRows={!!items} />}
       {note && <Text color="textMuted">{note}</Text>}
       {hasMore && (
         <Button label={t('common:showMore')} variant="ghost" loading={loadingMore} onPress={loadMore} />

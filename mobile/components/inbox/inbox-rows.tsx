@@ -1,9 +1,11 @@
 import { foldText, type InboxFilters, type InboxTab } from '@docflow/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { DeviceOnlyNote } from '@/components/sync/device-only-note';
+import { CutOffNote } from '@/components/sync/cut-off-note';
 import { Box, Button, EmptyState, Loader, LongList, type IconName } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useInboxList, type Showing } from '@/hooks/use-inbox-list';
 import { useTypedQuery } from '@/hooks/use-typed-query';
 import { clearFilters, filtersOf, useInboxView } from '@/stores/inbox-store';
@@ -60,7 +62,11 @@ export const InboxRows = memo(function InboxRows({
   const footer = (
     <Box>
       {list.loadingMore && <Loader inline />}
-      {list.deviceOnly && <DeviceOnlyNote />}
+      {list.cutOff && (
+        <Box style={styles.note}>
+          <CutOffNote hasServerRows={list.hasServerRows} />
+        </Box>
+      )}
     </Box>
   );
   return (
@@ -78,3 +84,5 @@ export const InboxRows = memo(function InboxRows({
     />
   );
 });
+
+const styles = StyleSheet.create({ note: { padding: space.lg } });

@@ -5,6 +5,7 @@ export const sync = {
   pending: 'Pending',
   notSent: 'Not sent',
   deviceOnly: 'Only what is on this device is shown. There may be more when you are connected.',
+  mayBeStale: 'This list may be out of date. There may be more when you are connected.',
   action: {
     comment: 'Comment',
     approve: 'Approve',
