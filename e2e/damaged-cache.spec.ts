@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createOffice, draft, route, toUser } from '../server/test/support/office';
 import { expectAccessible } from './support/accessibility';
 import { heading } from './support/admin';
 import { row, shown } from './support/documents';
 import { expect, test, type Credentials } from './support/fixtures';
+import { letterWithManager } from './support/letter';
 import { installed, loseSignal, regainSignal } from './support/offline';
 import { rewriteStored } from './support/stored';
 
@@ -13,8 +13,7 @@ async function offlineWithDamage(
   text: RegExp,
   replacement: string,
 ) {
-  const { clerk, manager } = await createOffice(url);
-  const letter = await route(clerk, await draft(clerk), [toUser(manager)]);
+  const { manager, letter } = await letterWithManager(url);
   const page = await openAs(manager);
   await expect(row(page, letter.refNo)).toBeVisible();
   await installed(page);

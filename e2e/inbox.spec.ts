@@ -13,6 +13,7 @@ import {
   tab,
 } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { letterWithManager } from './support/letter';
 
 /** A clerk with drafts of two heights, in the Inbox's order. */
 async function fillInbox(url: string, count: number) {
@@ -244,8 +245,7 @@ test('the next document opens at its top, with its own address, comments and uns
 });
 
 test('an Inbox that is left alone opens nothing, and marks nothing as read', async ({ server, openAs }) => {
-  const { clerk, manager } = await createOffice(server.url);
-  const letter = await route(clerk, await draft(clerk), [toUser(manager)]);
+  const { manager, letter } = await letterWithManager(server.url);
   const page = await openAs(manager);
   await expect(row(page, letter.refNo)).toBeVisible();
 

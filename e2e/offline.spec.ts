@@ -9,15 +9,9 @@ import { expectAccessible } from './support/accessibility';
 import { button, dialog, field, heading } from './support/admin';
 import { act, openDocument, routeTo, row, shown, summary, tab } from './support/documents';
 import { expect, signIn, test } from './support/fixtures';
+import { letterWithManager } from './support/letter';
 import { commentEntry, installed, loseSignal, offlineBanner, pendingMarks } from './support/offline';
 import { regainSignal, sendComment } from './support/offline';
-
-async function letterWithManager(url: string, title?: string) {
-  const office = await createOffice(url);
-  const letter = await draft(office.clerk, title ? { title } : {});
-  await route(office.clerk, letter, [toUser(office.manager)]);
-  return { ...office, letter };
-}
 
 const commentsOn = async (reader: Client, { id }: { id: string }) =>
   (await reader.all(`/comments?parentType=document&parentId=${id}`)).map(({ text }) => text);

@@ -1,9 +1,11 @@
 // The rows of a list that only the server has.
 import { limits } from '@docflow/domain';
 import type { Page } from '@playwright/test';
+import { many } from '../server/test/support/many';
 import { createOffice, draft, route, toDepartment, toUser } from '../server/test/support/office';
 import { openDocument, ROW, row, shown, tab } from './support/documents';
 import { expect, test } from './support/fixtures';
+import { letterWithManager } from './support/letter';
 import { loseSignal, regainSignal } from './support/offline';
 
 async function search(page: Page, text: string) {
@@ -15,8 +17,7 @@ async function search(page: Page, text: string) {
 const hangSearches = (page: Page) => page.route(/[?&]q=/, () => undefined);
 
 async function sentInError(url: string) {
-  const { clerk, manager } = await createOffice(url);
-  const letter = await route(clerk, await draft(clerk, { title: 'Sent in error' }), [toUser(manager)]);
+  const { clerk, manager, letter } = await letterWithManager(url, 'Sent in error');
   const [step] = (await clerk.get(`/documents/${letter.id}/timeline`)).items;
   const recall = () => clerk.post(`/documents/${letter.id}/recall`, { stepId: step.id });
   return { clerk, manager, letter, recall };
@@ -141,8 +142,7 @@ test('Sent goes on past what the device keeps, also after a failed page, and sta
   test.slow();
   const send = async () => route(clerk, await draft(clerk), [toUser(staff)]);
   const oldest = await send();
-  for (let sent = 0; sent < 2 * limits.pageMax + 20; sent += 4)
-    await Promise.all([send(), send(), send(), send()]);
+  await many(2 * limits.pageMax + 20, send);
   const page = await openAs(clerk);
   // The second page is the first with rows that the device lacks, and the third fails once.
   let laterPages = 0;
