@@ -91,6 +91,7 @@ export function useServerPages<Row extends { id: string }>({
     loadingMore: list.isFetchingNextPage,
     loadMore: () => {
       setSeeking({ wanted, pageCount });
+      // Seeking stops at a failure, so that only the user tries again.
       if (canLoad && isError) void fetchNextPage();
     },
   };
